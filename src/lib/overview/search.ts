@@ -1,0 +1,27 @@
+import { foldText } from '@/lib/policies/foldText';
+import type { ReceiptSummary } from '@/lib/receipts/types';
+
+import type { ReceiptEntry } from './sections';
+
+/** Survives `foldText` and cannot be typed, so no word matches across two names. */
+const NAME_SEPARATOR = '\0';
+
+const searchTextCache = new WeakMap<ReceiptSummary, string>();
+
+function getSearchText(receipt: ReceiptSummary): string {
+  const text =
+    searchTextCache.get(receipt) ??
+    foldText([receipt.merchant, ...receipt.items.map(({ name }) => name)].join(NAME_SEPARATOR));
+  searchTextCache.set(receipt, text);
+  return text;
+}
+
+/** The entries whose store and item names contain every word of `query`, ignoring case, accents and spacing. */
+export function searchEntries(entries: ReceiptEntry[], query: string): ReceiptEntry[] {
+  const words = query.split(/\s+/).map(foldText).filter(Boolean);
+  if (words.length === 0) return entries;
+  return entries.filter(({ receipt }) => {
+    const text = getSearchText(receipt);
+    return words.every((word) => text.includes(word));
+  });
+}
