@@ -1,0 +1,4 @@
+import { createDeviceServices } from '@/lib/services/device/createDeviceServices';
+import { registerApp } from '@/registerApp';
+
+registerApp(createDeviceServices());
