@@ -10,7 +10,7 @@ import type { Clock } from './types';
 // Hermes caches the time zone of `Date` for the life of the process. date-fns-tz reads offsets from
 // Intl.DateTimeFormat with an explicit zone, so these functions follow the user across zones.
 
-function getLocalDate(time: number, timeZone: string): CalendarDate {
+export function getLocalDate(time: number, timeZone: string): CalendarDate {
   return lightFormat(toZonedTime(time, timeZone), 'yyyy-MM-dd');
 }
 
