@@ -1,0 +1,50 @@
+import { MAX_AMOUNT_CENTS } from '@/lib/receipts/limits';
+
+import { convertToDigits } from './confusions';
+
+export interface Amount {
+  /** Never negative. */
+  cents: number;
+  isNegative: boolean;
+  /** Followed by a tax flag, as in "4.99 T". */
+  hasFlag: boolean;
+  /** Where the amount, with its sign and currency symbol, starts in the row. */
+  startIndex: number;
+}
+
+/** Only the end of a row is searched, which bounds the cost of the patterns below. */
+const TAIL_LENGTH = 36;
+
+const PREFIX = String.raw`(?<![\d.,•])(?<sign>-(?=[$\d.])|- (?=\$)|\((?=[$\d.,]+\)))?(?:(?:USD ?)?[$] {0,2}-?|(?<= )[Ss](?=\d))?`;
+const UNITS = String.raw`(?<units>\d{1,3}(?:[,.]\d{3}){1,2}|\d{1,7}|(?<![A-Za-z])[\dOBIl]{1,3}|(?<![A-Za-z]))`;
+/** A flag is up to three letters or marks. OCR reads the flags O and T as 0 and 1. */
+const SUFFIX = String.raw`(?<minus> ?-)?(?<flags>[01](?=$| )|[ ]{0,2}[^\w\s/%@]{1,2})?(?<words>(?: {0,2}(?:[A-Za-z]{1,3}\d?(?![A-Za-z])|SALE)| {1,2}(?:\d|[^\w\s/%@]{1,2})|(?<=-)\d){0,2})$`;
+
+const DECIMAL_AMOUNT = new RegExp(
+  String.raw`${PREFIX}${UNITS} ?[.,] ?(?<fraction>[\dO]{2}|\d[oBSIl])${SUFFIX}`,
+);
+/** A decimal point that was read as a colon, a dash or a space. Only a cell of its own is trusted. */
+const DAMAGED_AMOUNT = new RegExp(
+  String.raw`(?<=  |\$)\$?(?<units>\d{1,4})[:; '-](?<fraction>\d\d)${SUFFIX}`,
+);
+/** A suffix that makes the number a size, a unit price or a time. */
+const UNIT_SUFFIX = /\b(?:[O0]Z|Z|[LI1]BS?|KG|ML|EA|GAL|CT|PK|IN|MM|AM|PM|OFF|X \d)\b/i;
+
+/** The amount that ends `text`, ignoring a tax flag. */
+export function findTrailingAmount(text: string): Amount | null {
+  const offset = Math.max(0, text.length - TAIL_LENGTH);
+  const tail = text.slice(offset);
+  if (!/\d/.test(tail)) return null;
+  const match = DECIMAL_AMOUNT.exec(tail) ?? DAMAGED_AMOUNT.exec(tail);
+  if (!match?.groups) return null;
+  const { sign, units = '', fraction = '', minus, flags = '', words = '' } = match.groups;
+  if (UNIT_SUFFIX.test(words) || !/\d/.test(units + fraction)) return null;
+  const cents = Number(convertToDigits(units + fraction).replace(/\D/g, ''));
+  if (cents > MAX_AMOUNT_CENTS) return null;
+  return {
+    cents,
+    isNegative: Boolean(sign ?? minus) || match[0].includes('$-') || words.trim() === 'CR',
+    hasFlag: /\w/.test(flags + words),
+    startIndex: offset + match.index,
+  };
+}

@@ -1,0 +1,107 @@
+import { CELL_SEPARATOR, groupLines } from './rows';
+import { hasGeometry, type LocatedLine } from './textBoxes';
+import type { OcrLine, Region } from './types';
+import { CARD_LABEL, NON_PAYMENT_CARD, PAYMENT_CARD_NAME } from './vocabulary/cards';
+
+const MIN_DIGIT_COUNT = 13;
+const MAX_DIGIT_COUNT = 19;
+/** OCR boxes fit the glyphs tightly and can clip them. In text heights. */
+const PADDING = 0.35;
+
+/** Digit groups within one line. A following price, time or date is not one of the groups. */
+const NUMBER = /\d+(?:(?:[ \t–-]{1,4}(?!\d{1,3}[.,:/]\d\d?(?!\d))|\.(?=\d{4}))\d+)*/g;
+const SEPARATORS_ONLY = /^[\s–-]*$/;
+/** A chip's application identifier, such as A0000000031010, is printed beside the card's name. */
+const APPLICATION_ID = /\bA0{5}\d+/g;
+/** Visa, Mastercard, American Express, JCB, Diners Club, Discover and UnionPay. */
+const ISSUER_PREFIX = /^(?:4|5[1-5]|222[1-9]|22[3-9]|2[3-6]|27[01]|2720|3[4-9]|30[0-5]|6011|64[4-9]|6[25])/;
+
+/** Digits that belong together, and the lines that hold them. */
+interface DigitSpan {
+  digits: string;
+  lines: OcrLine[];
+}
+
+function passesLuhnCheck(digits: string): boolean {
+  const sum = [...digits].reverse().reduce((total, digit, index) => {
+    const value = Number(digit) * (index % 2 === 1 ? 2 : 1);
+    return total + (value > 9 ? value - 9 : value);
+  }, 0);
+  return sum % 10 === 0;
+}
+
+function isIssuedNumber(digits: string): boolean {
+  return [15, 16].includes(digits.length) && ISSUER_PREFIX.test(digits) && passesLuhnCheck(digits);
+}
+
+/** The numbers of a row. One that OCR split over adjacent lines has one span per line. */
+function listNumbers(row: OcrLine[], pattern: (number: string) => string[]): DigitSpan[][] {
+  const numbers: DigitSpan[][] = [];
+  let isContinuable = false;
+  for (const line of row) {
+    const text = line.text.replace(APPLICATION_ID, 'AID');
+    let endIndex = 0;
+    for (const match of text.matchAll(NUMBER)) {
+      const spans = pattern(match[0]).map((digits) => ({ digits, lines: [line] }));
+      const isContinuation =
+        isContinuable && endIndex === 0 && SEPARATORS_ONLY.test(text.slice(0, match.index));
+      if (isContinuation) numbers.at(-1)?.push(...spans);
+      else numbers.push(spans);
+      endIndex = match.index + match[0].length;
+    }
+    isContinuable &&= endIndex === 0;
+    isContinuable = (isContinuable || endIndex > 0) && SEPARATORS_ONLY.test(text.slice(endIndex));
+  }
+  return numbers;
+}
+
+/** Every sequence of adjacent `spans` that has the length of a card number. */
+function joinSpans(spans: DigitSpan[]): DigitSpan[] {
+  return spans.flatMap((_, start) => {
+    const sequences: DigitSpan[] = [];
+    let joined: DigitSpan = { digits: '', lines: [] };
+    for (const span of spans.slice(start, start + MAX_DIGIT_COUNT)) {
+      joined = { digits: joined.digits + span.digits, lines: [...joined.lines, ...span.lines] };
+      if (joined.digits.length > MAX_DIGIT_COUNT) break;
+      if (joined.digits.length >= MIN_DIGIT_COUNT) sequences.push(joined);
+    }
+    return sequences;
+  });
+}
+
+function findCardLines(row: OcrLine[]): OcrLine[] {
+  const rowText = row.map((line) => line.text.toUpperCase()).join(CELL_SEPARATOR);
+  const groupedNumbers = listNumbers(row, (number) => number.split(/\D+/));
+  if (PAYMENT_CARD_NAME.test(rowText) || (CARD_LABEL.test(rowText) && !NON_PAYMENT_CARD.test(rowText))) {
+    return groupedNumbers.flatMap(joinSpans).flatMap((span) => span.lines);
+  }
+  // Four groups out of a longer receipt number can pass the Luhn check by chance, so a line's groups stay together.
+  const wholeNumbers = listNumbers(row, (number) => [number.replace(/\D/g, '')]);
+  return [...wholeNumbers.flatMap(joinSpans), ...groupedNumbers.flat()]
+    .filter((span) => isIssuedNumber(span.digits))
+    .flatMap((span) => span.lines);
+}
+
+function getPaddedRegion({ cornerPoints }: LocatedLine): Region {
+  const [topLeft, , , bottomLeft] = cornerPoints;
+  const padding = PADDING * Math.hypot(bottomLeft.x - topLeft.x, bottomLeft.y - topLeft.y);
+  const xs = cornerPoints.map((point) => point.x);
+  const ys = cornerPoints.map((point) => point.y);
+  const x = Math.max(0, Math.floor(Math.min(...xs) - padding));
+  const y = Math.max(0, Math.floor(Math.min(...ys) - padding));
+  return {
+    x,
+    y,
+    width: Math.ceil(Math.max(...xs) + padding) - x,
+    height: Math.ceil(Math.max(...ys) + padding) - y,
+  };
+}
+
+/**
+ * The regions that cover every full card number: 13 to 19 digits on a row that names a payment card, or 15 or 16
+ * digits with an issuer prefix that pass the Luhn check. Null if such a number has no geometry.
+ */
+export function findCardNumberRegions(lines: OcrLine[]): Region[] | null {
+  const cardLines = [...new Set(groupLines(lines).flatMap(findCardLines))];
+  return cardLines.every(hasGeometry) ? cardLines.map(getPaddedRegion) : null;
+}

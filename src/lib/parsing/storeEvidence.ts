@@ -1,0 +1,139 @@
+import type { Store } from '@/lib/policies/types';
+
+import { getConfusionKey } from './confusions';
+import { getGreetedName, isLocationRow, listDomains } from './header';
+import type { ReceiptRow } from './receiptRows';
+import { findAliases, findSimilarAliases, splitWords, type StoreAlias, type StoreIndex } from './storeIndex';
+import { LANDMARK, PHONE_NUMBER, THIRD_PARTY_ROW } from './vocabulary/header';
+import { STORE_SIGNATURES, STORE_SUFFIX } from './vocabulary/stores';
+
+export type EvidenceKind =
+  'header' | 'greeting' | 'signature' | 'similarHeader' | 'domain' | 'brandDomain' | 'mention';
+
+export interface StoreEvidence {
+  kind: EvidenceKind;
+  store: Store;
+}
+
+const MAX_ALIAS_WORD_COUNT = 5;
+
+const toEvidence = (kind: EvidenceKind, aliases: StoreAlias[]) =>
+  aliases.map(({ store }) => ({ kind, store }));
+
+/** The longest aliases that `words` start with, and the words after them. */
+function matchLeadingAliases(index: StoreIndex, words: string[]): { aliases: StoreAlias[]; rest: string[] } {
+  let [name, key] = ['', ''];
+  let result = { aliases: [] as StoreAlias[], rest: words };
+  words.slice(0, MAX_ALIAS_WORD_COUNT).forEach((word, wordIndex) => {
+    name += word;
+    key += getConfusionKey(word);
+    const aliases = findAliases(index, name, key);
+    if (aliases.length > 0) result = { aliases, rest: words.slice(wordIndex + 1) };
+  });
+  return result;
+}
+
+/** The stores that `words` name: a distinctive name may be followed by a branch, an ambiguous one may not. */
+function matchName(index: StoreIndex, words: string[]): StoreAlias[] {
+  const { aliases, rest } = matchLeadingAliases(index, words);
+  if (aliases.length === 0 && /^(?:THE|WWW|YOUR)$/.test(words[0] ?? ''))
+    return matchName(index, words.slice(1, 8));
+  return aliases.filter(
+    (alias) =>
+      alias.isDistinctive || rest.every((word) => STORE_SUFFIX.test(word)) || /^\d{3,}$/.test(rest[0] ?? ''),
+  );
+}
+
+/** `printedNameIndex` is the first row that reads as a name. An ambiguous name below it is a brand or a city. */
+export function listHeaderEvidence(
+  index: StoreIndex,
+  headerRows: ReceiptRow[],
+  printedNameIndex: number,
+): StoreEvidence[] {
+  const wordsByRow = headerRows.map((row) => splitWords(row.text.toUpperCase().replace(PHONE_NUMBER, '')));
+  const evidence: StoreEvidence[] = [];
+  for (const [rowIndex, row] of headerRows.entries()) {
+    const words = wordsByRow[rowIndex] ?? [];
+    if (row.amount || THIRD_PARTY_ROW.test(row.upperText)) continue;
+    // A logo often takes two rows.
+    const twoRowWords = [...words, ...(wordsByRow[rowIndex + 1] ?? [])];
+    const twoRowMatch = matchLeadingAliases(index, twoRowWords);
+    const isTwoRows =
+      twoRowMatch.rest.length < twoRowWords.length - words.length && twoRowMatch.aliases.length > 0;
+    const isPlace = LANDMARK.test(row.upperText) && matchLeadingAliases(index, words).rest.length === 1;
+    const aliases = (isTwoRows ? twoRowMatch.aliases : matchName(index, words)).filter(
+      (alias) =>
+        !isPlace &&
+        (alias.isDistinctive || (rowIndex <= printedNameIndex && !/, ?[A-Z]{2}\b/.test(row.upperText))),
+    );
+    if (aliases.length > 0) return [...evidence, ...toEvidence('header', aliases)];
+    if (isLocationRow(row) || rowIndex > printedNameIndex + 1) continue;
+    const names = new Set(
+      [words, twoRowWords, words.slice(0, 1), words.slice(0, 2)].map((part) => part.join('')),
+    );
+    evidence.push(
+      ...toEvidence(
+        'similarHeader',
+        [...names].flatMap((name) => findSimilarAliases(index, name)),
+      ),
+    );
+  }
+  return evidence;
+}
+
+function listDomainEvidence(index: StoreIndex, domain: string): StoreEvidence[] {
+  const name = domain.replace(/-|^WWW/g, '');
+  const exact = findAliases(index, name);
+  const aliases =
+    exact.length > 0
+      ? exact
+      : index.aliases.filter((alias) => alias.isDistinctive && name.includes(alias.name));
+  return aliases.map(({ store, isDistinctive }) => ({
+    kind: isDistinctive ? 'domain' : 'brandDomain',
+    store,
+  }));
+}
+
+function listMentions(index: StoreIndex, row: ReceiptRow): StoreEvidence[] {
+  const words = splitWords(row.upperText);
+  const aliases = words.flatMap(
+    (_, start) => matchLeadingAliases(index, words.slice(start, start + 3)).aliases,
+  );
+  return toEvidence(
+    'mention',
+    aliases.filter((alias) => alias.isDistinctive),
+  );
+}
+
+/** `textRows` are the rows outside the items. */
+export function listBodyEvidence(index: StoreIndex, textRows: ReceiptRow[]): StoreEvidence[] {
+  return textRows.flatMap((row, rowIndex) => {
+    const greetedName = getGreetedName(row, textRows[rowIndex + 1]);
+    const greeted = toEvidence(
+      'greeting',
+      greetedName ? matchName(index, splitWords(greetedName.toUpperCase())) : [],
+    );
+    if (
+      row.amount ||
+      THIRD_PARTY_ROW.test(row.upperText) ||
+      LANDMARK.test(row.upperText) ||
+      isLocationRow(row)
+    )
+      return greeted;
+    return [
+      ...greeted,
+      ...listDomains(row).flatMap((domain) => listDomainEvidence(index, domain)),
+      ...listMentions(index, row),
+    ];
+  });
+}
+
+export function listSignatureEvidence(index: StoreIndex, rows: ReceiptRow[]): StoreEvidence[] {
+  const text = rows
+    .map((row) => row.upperText)
+    .join('\n')
+    .replace(/[^A-Z\d\n]+/g, '');
+  return index.stores
+    .filter((store) => STORE_SIGNATURES[store.id]?.test(text))
+    .map((store) => ({ kind: 'signature', store }));
+}
