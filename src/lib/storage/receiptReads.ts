@@ -8,7 +8,7 @@ import { ITEM_COLUMNS, ITEM_SUMMARY_COLUMNS, RECEIPT_COLUMNS, SUMMARY_COLUMNS } 
 function formatReceiptFields(receiptColumns: Columns, itemColumns: Columns): string {
   const items = `SELECT json_group_array(json_object(${formatJsonFields(itemColumns)}))
     FROM (SELECT * FROM lineItems WHERE receiptId = receipts.id ORDER BY position)`;
-  return `${formatJsonFields(receiptColumns)}, 'merchant', merchantRaw, 'items', (${items})`;
+  return `${formatJsonFields(receiptColumns)}, 'merchant', merchantRaw, 'items', json((${items}))`;
 }
 
 const SUMMARY_FIELDS = formatReceiptFields(SUMMARY_COLUMNS, ITEM_SUMMARY_COLUMNS);
