@@ -1,7 +1,6 @@
 import type { ItemSummary, ReceiptSummary, ReturnStatus } from '@/lib/receipts/types';
 
 import { countDaysBetween, type CalendarDate } from './calendarDate';
-import { getDeadlineDate } from './compareDeadlines';
 import type { Deadline, DisplayStatus, MissingValue } from './types';
 
 const DUE_SOON_DAYS = 3;
@@ -70,10 +69,10 @@ function findDeadline(items: ItemSummary[], kind: Deadline['kind']): Deadline | 
 
 /** The deadline of items that have no upcoming date: unknown, else no time limit, else the latest date. */
 function resolveFinalDeadline(items: ItemSummary[]): Deadline {
-  const latestDate = items
-    .map(({ deadline }) => getDeadlineDate(deadline) ?? '')
-    .sort()
-    .at(-1);
+  const latestDate = items.reduce(
+    (latest, { deadline }) => (deadline.kind === 'date' && deadline.date > latest ? deadline.date : latest),
+    '',
+  );
   return (
     findDeadline(items, 'unknown') ??
     findDeadline(items, 'unlimited') ??

@@ -19,6 +19,11 @@ export interface Section {
   entries: ReceiptEntry[];
 }
 
+interface SortKey {
+  daysLeft: number;
+  recencyDate: CalendarDate;
+}
+
 export function getSectionId({ displayStatus, daysLeft }: ReceiptState): SectionId {
   switch (displayStatus) {
     case 'expired':
@@ -46,21 +51,25 @@ function getRecencyDate({ receipt, state }: ReceiptEntry): CalendarDate {
   return expiryDate ?? receipt.purchaseDate ?? '';
 }
 
-function compareByRecency(first: ReceiptEntry, second: ReceiptEntry): number {
-  const firstDate = getRecencyDate(first);
-  const secondDate = getRecencyDate(second);
-  return Number(firstDate < secondDate) - Number(firstDate > secondDate);
+/** Fewest days left first, and then the most recent. */
+function compareKeys(first: SortKey, second: SortKey): number {
+  return (
+    first.daysLeft - second.daysLeft ||
+    Number(first.recencyDate < second.recencyDate) - Number(first.recencyDate > second.recencyDate)
+  );
 }
 
-function compareByDeadline(first: ReceiptEntry, second: ReceiptEntry): number {
-  const getDaysLeft = ({ state }: ReceiptEntry) => state.daysLeft ?? Number.MAX_SAFE_INTEGER;
-  return getDaysLeft(first) - getDaysLeft(second) || compareByRecency(first, second);
+function sortSection({ id, entries }: Section): ReceiptEntry[] {
+  const keys = entries.map((entry) => ({
+    entry,
+    daysLeft: id === 'closed' ? 0 : (entry.state.daysLeft ?? Number.MAX_SAFE_INTEGER),
+    recencyDate: getRecencyDate(entry),
+  }));
+  return keys.sort(compareKeys).map(({ entry }) => entry);
 }
 
 /** Nearest deadline first, then no time limit, then unknown, then closed receipts with the most recent first. */
 export function createEntries(receipts: ReceiptSummary[], today: CalendarDate): ReceiptEntry[] {
   const entries = receipts.map((receipt) => ({ receipt, state: resolveReceiptState(receipt, today) }));
-  return groupIntoSections(entries).flatMap((section) =>
-    section.entries.sort(section.id === 'closed' ? compareByRecency : compareByDeadline),
-  );
+  return groupIntoSections(entries).flatMap(sortSection);
 }

@@ -18,8 +18,15 @@ const QUALIFIER = /\s(?:with\s|w\/|for\s|fits\s|compatible\s|includes\s)/i;
 /** From this price on, "AIRPODS MAGSAFE CASE" is the device and not its case. */
 const MIN_BUNDLE_PRICE_CENTS = 12_000;
 
-function isSoldAt({ onlyPolicyIds, exceptPolicyIds }: ProductType, policyId: string): boolean {
+function appliesToPolicy({ onlyPolicyIds, exceptPolicyIds }: ProductType, policyId: string): boolean {
   return (onlyPolicyIds?.includes(policyId) ?? true) && !exceptPolicyIds?.includes(policyId);
+}
+
+function matchesPrice(
+  { minPriceCents = 0, isPriceRequired = false }: ProductType,
+  priceCents: number | null,
+): boolean {
+  return priceCents === null ? !isPriceRequired : priceCents >= minPriceCents;
 }
 
 function findProductTypes({ name, priceCents }: ItemDescription, policyId: string): ProductType[] {
@@ -33,11 +40,11 @@ function findProductTypes({ name, priceCents }: ItemDescription, policyId: strin
 
   return PRODUCT_TYPES.filter(
     (type) =>
-      isSoldAt(type, policyId) &&
+      appliesToPolicy(type, policyId) &&
       hasTerm(words, type.terms) &&
       !(type.exclusions && hasTerm(headWords, type.exclusions)) &&
       !(type.hasAccessories && isAccessory) &&
-      (priceCents ?? Infinity) >= (type.minPriceCents ?? -Infinity),
+      matchesPrice(type, priceCents),
   );
 }
 

@@ -6,7 +6,7 @@ export const ACCESSORY_TERMS: TermList = `case, cse, cs, cover, cvr, sleeve, ski
 
 /** Phrases that contain an accessory term but describe the device itself. */
 export const DEVICE_PART_TERMS: TermList = `charging case, aluminum case, titanium case, steel case, dual band,
-  tri band, cable modem, voice remote, film camera`;
+  tri band, cable modem, voice remote, film camera, fitness band, smart band`;
 
 const NON_DEVICE_TERMS: TermList = `stand, stnd, mount, mnt, bracket, holder, bag, backpack, tote, tripod, tray,
   table, desk, cabinet, cart, riser, mouse pad, cooling pad, mat, cleaner, cleaning, wipe, toy, sticker, shirt, tee, plan,
@@ -41,7 +41,7 @@ export const DEVICE_TYPES: ProductType[] = [
   {
     ...device,
     categoryIds: ['appleProducts', 'wearables', 'electronics'],
-    terms: 'apple watch, applewatch, apple wtch, apl watch, iwatch, vision pro',
+    terms: 'apple watch, applewatch, apple wtch, apl watch, apl wtch, iwatch, vision pro',
   },
   {
     ...device,
@@ -79,7 +79,7 @@ export const DEVICE_TYPES: ProductType[] = [
     categoryIds: ['wearables', 'electronics'],
     terms: `smartwatch, smart watch, fitbit, fitness tracker, activity tracker, galaxy watch, pixel watch,
       gps watch, garmin watch, forerunner, fenix, vivoactive, vivosmart, venu, amazfit, oura, smart ring,
-      galaxy ring, galaxy fit, smart glasses`,
+      fitness band, smart band, galaxy ring, galaxy fit, smart glasses`,
   },
   {
     ...device,
@@ -105,6 +105,22 @@ export const DEVICE_TYPES: ProductType[] = [
     terms: 'monitor, mntr, nook, radio',
     exclusions: `${NON_DEVICE_TERMS}, arm, pressure, glucose, breakfast, dining, flyer`,
     minPriceCents: 2500,
+  },
+  // A receipt often prints only a brand and a model number.
+  {
+    ...device,
+    categoryIds: ['appleProducts', 'electronics'],
+    terms: 'apple, apl',
+    exclusions: `${NON_DEVICE_TERMS}, tree, pie, cider, brandy, basket, wreath, candle, press`,
+    minPriceCents: 6000,
+    isPriceRequired: true,
+  },
+  {
+    ...device,
+    categoryIds: ['electronics'],
+    terms: 'vizio, tcl, hisense, sony, onn, canon, nikon, fujifilm, epson, netgear, sennheiser, skullcandy',
+    minPriceCents: 4000,
+    exceptPolicyIds: ['gamestop'],
   },
   {
     categoryIds: ['electronics'],

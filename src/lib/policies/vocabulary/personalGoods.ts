@@ -48,7 +48,8 @@ export const PERSONAL_GOODS_TYPES: ProductType[] = [
     categoryIds: ['groceries'],
     terms: `milk, egg, butter, cheese, cheddar, mozzarella, yogurt, ice cream, sour cream, creamer, bread, bagel, bun,
       muffin, croissant, donut, cake, pie, cookie, tortilla, beef, steak, chicken, chkn, turkey, pork, bacon, ham,
-      sausage, hot dog, salmon, shrimp, tuna, tilapia, apple, banana, oranges, grape, strawberry, strawberries,
+      sausage, hot dog, salmon, shrimp, tuna, tilapia, apples, gala apple, fuji apple, honeycrisp,
+      granny smith, cider, pineapple, berries, banana, oranges, grape, strawberry, strawberries,
       blueberry, blueberries, raspberries, lemon, lime, melon, watermelon, peaches, pear, avocado, tomato, potato,
       onion, lettuce, romaine, spinach, salad, broccoli, carrot, celery, cucumber, pepper, corn, mushroom, bean, rice,
       pasta, spaghetti, noodle, cereal, oatmeal, granola, flour, sugar, olive oil, soup, sauce, salsa, ketchup, mayo,
@@ -56,7 +57,7 @@ export const PERSONAL_GOODS_TYPES: ProductType[] = [
       pepsi, coffee, tea, spring water, purified water, bottled water, sparkling water, produce, deli, bakery`,
     exclusions: `maker, machine, cooker, grinder, press, pan, pot, dish, plate, bowl, mug, kettle, knife, knives, slicer,
       grater, cutter, peeler, board, table, towel, candle, scent, soap, lotion, shampoo, cleaner, toy, shirt, tee,
-      chair, bag chair, gift card, watch, tv, pencil, iphone, ipad, airpod, macbook, usb`,
+      chair, gift card`,
   },
   {
     categoryIds: ['preOwnedOrOpenBox'],

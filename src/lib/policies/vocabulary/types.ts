@@ -13,6 +13,8 @@ export interface ProductType {
   hasAccessories?: boolean;
   /** For a word with a cheaper second meaning: a $0.20 WASHER is hardware. Ignored when there is no price. */
   minPriceCents?: number;
+  /** For a word that alone says too little: APPLE without a price is not a device. */
+  isPriceRequired?: boolean;
   /** Limits the type to stores whose rule lists it. */
   onlyPolicyIds?: string[];
   /** Stores whose rule for the category leaves this type out. */
