@@ -27,6 +27,7 @@ const DECIMAL_AMOUNT = new RegExp(
 const DAMAGED_AMOUNT = new RegExp(
   String.raw`(?<=  |\$)\$?(?<units>\d{1,4})[:; '-](?<fraction>\d\d)${SUFFIX}`,
 );
+const WHOLE_DOLLARS = /(?<= {2})\$(?<units>\d{1,3}(?:,\d{3})+|\d{1,3})$/;
 /** A suffix that makes the number a size, a unit price or a time. */
 const UNIT_SUFFIX = /\b(?:[O0]Z|Z|[LI1]BS?|KG|ML|EA|GAL|CT|PK|IN|MM|AM|PM|OFF|X \d)\b/i;
 
@@ -35,9 +36,9 @@ export function findTrailingAmount(text: string): Amount | null {
   const offset = Math.max(0, text.length - TAIL_LENGTH);
   const tail = text.slice(offset);
   if (!/\d/.test(tail)) return null;
-  const match = DECIMAL_AMOUNT.exec(tail) ?? DAMAGED_AMOUNT.exec(tail);
+  const match = DECIMAL_AMOUNT.exec(tail) ?? DAMAGED_AMOUNT.exec(tail) ?? WHOLE_DOLLARS.exec(tail);
   if (!match?.groups) return null;
-  const { sign, units = '', fraction = '', minus, flags = '', words = '' } = match.groups;
+  const { sign, units = '', fraction = '00', minus, flags = '', words = '' } = match.groups;
   if (UNIT_SUFFIX.test(words) || !/\d/.test(units + fraction)) return null;
   const cents = Number(convertToDigits(units + fraction).replace(/\D/g, ''));
   if (cents > MAX_AMOUNT_CENTS) return null;

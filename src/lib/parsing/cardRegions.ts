@@ -1,7 +1,8 @@
+import { isIssuedNumber } from './cardNumber';
 import { CELL_SEPARATOR, groupLines } from './rows';
 import { hasGeometry, type LocatedLine } from './textBoxes';
 import type { OcrLine, Region } from './types';
-import { CARD_LABEL, NON_PAYMENT_CARD, PAYMENT_CARD_NAME } from './vocabulary/cards';
+import { CARD_LABEL, NON_PAYMENT_CARD, PAYMENT_CARD_NAME, STORED_VALUE_CARD } from './vocabulary/cards';
 
 const MIN_DIGIT_COUNT = 13;
 const MAX_DIGIT_COUNT = 19;
@@ -13,25 +14,11 @@ const NUMBER = /\d+(?:(?:[ \t–-]{1,4}(?!\d{1,3}[.,:/]\d\d?(?!\d))|\.(?=\d{4}))
 const SEPARATORS_ONLY = /^[\s–-]*$/;
 /** A chip's application identifier, such as A0000000031010, is printed beside the card's name. */
 const APPLICATION_ID = /\bA0{5}\d+/g;
-/** Visa, Mastercard, American Express, JCB, Diners Club, Discover and UnionPay. */
-const ISSUER_PREFIX = /^(?:4|5[1-5]|222[1-9]|22[3-9]|2[3-6]|27[01]|2720|3[4-9]|30[0-5]|6011|64[4-9]|6[25])/;
 
 /** Digits that belong together, and the lines that hold them. */
 interface DigitSpan {
   digits: string;
   lines: OcrLine[];
-}
-
-function passesLuhnCheck(digits: string): boolean {
-  const sum = [...digits].reverse().reduce((total, digit, index) => {
-    const value = Number(digit) * (index % 2 === 1 ? 2 : 1);
-    return total + (value > 9 ? value - 9 : value);
-  }, 0);
-  return sum % 10 === 0;
-}
-
-function isIssuedNumber(digits: string): boolean {
-  return [15, 16].includes(digits.length) && ISSUER_PREFIX.test(digits) && passesLuhnCheck(digits);
 }
 
 /** The numbers of a row. One that OCR split over adjacent lines has one span per line. */
@@ -72,7 +59,10 @@ function joinSpans(spans: DigitSpan[]): DigitSpan[] {
 function findCardLines(row: OcrLine[]): OcrLine[] {
   const rowText = row.map((line) => line.text.toUpperCase()).join(CELL_SEPARATOR);
   const groupedNumbers = listNumbers(row, (number) => number.split(/\D+/));
-  if (PAYMENT_CARD_NAME.test(rowText) || (CARD_LABEL.test(rowText) && !NON_PAYMENT_CARD.test(rowText))) {
+  if (
+    PAYMENT_CARD_NAME.test(rowText) ||
+    (CARD_LABEL.test(rowText) && !NON_PAYMENT_CARD.test(rowText) && !STORED_VALUE_CARD.test(rowText))
+  ) {
     return groupedNumbers.flatMap(joinSpans).flatMap((span) => span.lines);
   }
   // Four groups out of a longer receipt number can pass the Luhn check by chance, so a line's groups stay together.

@@ -1,3 +1,5 @@
+import { distance } from 'fastest-levenshtein';
+
 import { type CalendarDate, createCalendarDate } from '@/lib/deadlines/calendarDate';
 
 import { convertToDigits, getConfusionKey } from './confusions';
@@ -35,19 +37,17 @@ const DATE_FORMS = [
   // Slashes lost or both misread: trusted only before a time.
   String.raw`(?<![\d/#])(?<month>[01]\d)[71/ ]?(?<day>[0-3]\d)[71/ ]?(?<year>20[0-3]\d|[0-3]\d)(?= {1,2}[0-2]?\d:[0-5]\d)`,
   String.raw`(?<![A-Z])${MONTH_NAME}[ -]{0,2}${DAY}(?:[,.] {0,2}|[ \n-]{1,2}|,\n|(?=20))${FULL_YEAR}`,
+  String.raw`(?<![A-Z])${MONTH_NAME} {1,2}${DAY}(?= \d\d:\d\d(?::\d\d)?(?: [A-Z]{2,3})? (?<year>20\d\d))`,
   String.raw`(?<![A-Z])${MONTH_NAME} ?${DAY}(?: ?' ?|, ?|[/-])(?<year>\d\d)(?![\d:.])`,
   String.raw`(?<![\d.:/])${DAY}[ /-]?${MONTH_NAME}(?:,? (?=20\d\d)|[/'-]| ')?${YEAR}(?![:.]\d)`,
   String.raw`(?<![A-Z])${MONTH_NAME} {1,2}${DAY}(?![\dA-Z]|[.:/]\d)`,
   String.raw`(?<![\d/.$])(?<month>[01]?\d)/(?<day>[0-3]?\d)(?![\d/A-Z"]|\.\d)`,
 ].map((source) => new RegExp(source, 'g'));
 
-const MONTH_BY_KEY = new Map(
+const MONTH_BY_NAME = new Map(
   MONTH_NAMES.flatMap((name, index) =>
     [name, name.slice(0, 3), name.slice(0, 4)].map((form): [string, number] => [form, index + 1]),
   ),
-);
-const MONTH_BY_CONFUSION_KEY = new Map(
-  [...MONTH_BY_KEY].map(([name, month]) => [getConfusionKey(name), month]),
 );
 
 /** Letters in a numeric date, as in O1/l5/27. */
@@ -57,7 +57,11 @@ const DATE_HINT =
 
 function parseMonthName(name: string, hasYear: boolean): number | undefined {
   // Without a year to confirm it, a word that resembles a month is more likely another word.
-  return MONTH_BY_KEY.get(name) ?? (hasYear ? MONTH_BY_CONFUSION_KEY.get(getConfusionKey(name)) : undefined);
+  if (MONTH_BY_NAME.has(name) || !hasYear) return MONTH_BY_NAME.get(name);
+  const key = getConfusionKey(name);
+  const isMisreadingOf = (month: string) =>
+    distance(month, name) <= 1 && (month.length > 5 || getConfusionKey(month) === key);
+  return [...MONTH_BY_NAME].find(([month]) => isMisreadingOf(month))?.[1];
 }
 
 function findRowMentions(rowText: string, nextText: string, rowIndex: number, offset: number): DateMention[] {

@@ -1,10 +1,12 @@
 import { type DateMention, findDateMentions } from './dateMentions';
 import type { ReceiptRow } from './receiptRows';
+import { CELL_SEPARATOR } from './rows';
 import {
   DATE_FILLER,
   DELIVERY_LABEL,
   ESTIMATE_WORD,
   LAST_DAY_LABEL,
+  LAST_DAY_SUFFIX,
   OFFER_WORD,
   PLAIN_DATE_LABEL,
   PURCHASE_LABEL,
@@ -37,7 +39,8 @@ const TABLE_ROW_COUNT = 6;
 /** A row with more words than this around a date is a sentence. */
 const MAX_WORD_COUNT = 6;
 
-const TIME = /(?<!\d)[0-2]?\d ?: ?[0-5]\d|\d{3,}:[0-5]\d|\d ?[AP]M\b/;
+/** 11:59 PM is the end of an offer. */
+const TIME = /^(?!.*(?:11:59 ?P|23:59))(?=.*(?:\d ?: ?[0-5]\d|\d ?[AP]M\b))/;
 const STARTS_OFFER = /^\W*(?:VALID|EXP|GOOD|USE|ENDS)/;
 
 function findLastIndex(text: string, pattern: RegExp): number {
@@ -59,59 +62,72 @@ function isInReturnTable(rows: ReceiptRow[], { rowIndex }: DateMention): boolean
   );
 }
 
+/** The text around a date. */
+interface Surroundings {
+  /** The preceding rows and the start of the date's own. */
+  context: string;
+  /** The date's own row before it, back to the previous date. */
+  prefix: string;
+  /** The date's own row after it, up to the next date. */
+  suffix: string;
+  /** The role of the previous date, if that is in the same row. */
+  previousRole: DateRole | null;
+}
+
 function classifyMention(
-  rows: ReceiptRow[],
-  text: string,
-  mention: DateMention,
-  previous?: ClassifiedDate,
+  { context, prefix, suffix, previousRole }: Surroundings,
+  isInTable: boolean,
 ): DateRole {
-  const row = rows[mention.rowIndex]!;
-  const context = text.slice(Math.max(0, mention.startIndex - CONTEXT_LENGTH), mention.startIndex);
-  const rowPrefix = context.slice(context.lastIndexOf('\n') + 1);
-  const isFirstInRow = previous?.rowIndex !== mention.rowIndex;
-  const hasTime = isFirstInRow && TIME.test(row.upperText);
-  // The end of the row above labels a date only when the sentence wraps, which a timestamp never does.
-  const label = (hasTime && rowPrefix.length > 0 ? rowPrefix : context)
-    .slice(-LABEL_LENGTH)
-    .replace(DATE_FILLER, '')
-    .replace(/\s+/g, ' ');
-  const isLabelInRow = /[A-Z]/.test(rowPrefix);
+  // A time between two dates belongs to the first.
+  const hasTime = TIME.test(suffix) || (previousRole === null && TIME.test(prefix));
+  const isLabelInRow = /[A-Z]/.test(prefix);
+  // The end of the row above labels a date when a sentence wraps.
+  const label = context.slice(-LABEL_LENGTH).replace(DATE_FILLER, '').replace(/\s+/g, ' ');
 
   if (DELIVERY_LABEL.test(label)) return ESTIMATE_WORD.test(label.slice(-28)) ? 'unrelated' : 'delivery';
   if (PURCHASE_LABEL.test(label)) return 'purchase';
   if (hasTime && !isLabelInRow) return 'timestamp';
   if (LAST_DAY_LABEL.test(label)) {
     // Target prints "EXPIRES" with the last day for returns directly after the timestamp.
-    const followsTimestamp = !isFirstInRow && previous?.role === 'timestamp' && label.endsWith('EXPIRES');
+    const followsTimestamp = previousRole === 'timestamp' && label.endsWith('EXPIRES');
     if (followsTimestamp || isAboutReturns(context)) return 'returnBy';
     if (isLabelInRow && !hasTime) return 'unrelated';
   }
-  if (!hasTime && isInReturnTable(rows, mention)) return 'returnBy';
+  if (!hasTime && (isInTable || LAST_DAY_SUFFIX.test(suffix))) return 'returnBy';
   if (UNRELATED_LABEL.test(label)) return 'unrelated';
-  if (hasTime || PLAIN_DATE_LABEL.test(label)) return 'timestamp';
-  const isSentence = row.label.split(' ').length > MAX_WORD_COUNT;
-  const hasOtherSubject =
-    findLastIndex(row.upperText, RETURN_WORD) >= 0 || findLastIndex(row.upperText, OFFER_WORD) >= 0;
-  return isSentence || hasOtherSubject ? 'unrelated' : 'unlabelled';
+  if (label.endsWith('PRINTED')) return 'unlabelled';
+  if (hasTime) return 'timestamp';
+  const cell = `${prefix.split(CELL_SEPARATOR).at(-1)} ${suffix.split(CELL_SEPARATOR)[0]}`;
+  const isSentence = (cell.match(/[A-Z]{2,}/g)?.length ?? 0) > MAX_WORD_COUNT;
+  if (isSentence || [RETURN_WORD, OFFER_WORD].some((word) => `${prefix} ${cell}`.search(word) >= 0))
+    return 'unrelated';
+  return PLAIN_DATE_LABEL.test(label) ? 'timestamp' : 'unlabelled';
+}
+
+function isPeriod(text: string, start?: DateMention, end?: DateMention): boolean {
+  if (!start || !end || end.startIndex - start.endIndex > LABEL_LENGTH) return false;
+  const connector = text.slice(start.endIndex, end.startIndex);
+  // A dash that starts a row is a bullet.
+  return RANGE_CONNECTOR.test(connector) && !connector.includes('\n-');
 }
 
 /** Every date on the receipt, with the meaning that its label gives it. */
 export function classifyDates(rows: ReceiptRow[]): ClassifiedDate[] {
   const text = rows.map((row) => row.upperText).join('\n');
-  const mentions = findDateMentions(rows);
-  const isPeriod = (start?: DateMention, end?: DateMention) =>
-    start &&
-    end &&
-    end.startIndex - start.endIndex < 16 &&
-    RANGE_CONNECTOR.test(text.slice(start.endIndex, end.startIndex));
   const dates: ClassifiedDate[] = [];
-  mentions.forEach((mention, index) => {
-    const role = isPeriod(mention, mentions[index + 1])
-      ? 'periodStart'
-      : isPeriod(mentions[index - 1], mention)
-        ? 'periodEnd'
-        : classifyMention(rows, text, mention, dates.at(-1));
-    dates.push({ ...mention, role });
+  findDateMentions(rows).forEach((mention, index, mentions) => {
+    const [previous, next] = [dates.at(-1), mentions[index + 1]];
+    const rowStart = mention.startIndex - mention.columnIndex;
+    const rowEnd = rowStart + (rows[mention.rowIndex]?.upperText.length ?? 0);
+    const surroundings = {
+      context: text.slice(Math.max(0, mention.startIndex - CONTEXT_LENGTH), mention.startIndex),
+      prefix: text.slice(Math.max(rowStart, previous?.endIndex ?? 0), mention.startIndex),
+      suffix: text.slice(mention.endIndex, Math.min(rowEnd, next?.startIndex ?? rowEnd)),
+      previousRole: previous?.rowIndex === mention.rowIndex ? previous.role : null,
+    };
+    if (isPeriod(text, mention, next)) dates.push({ ...mention, role: 'periodStart' });
+    else if (isPeriod(text, previous, mention)) dates.push({ ...mention, role: 'periodEnd' });
+    else dates.push({ ...mention, role: classifyMention(surroundings, isInReturnTable(rows, mention)) });
   });
   return dates;
 }

@@ -1,5 +1,6 @@
 import { MAX_NAME_LENGTH } from '@/lib/receipts/limits';
 
+import { convertToLetters } from './confusions';
 import type { ReceiptRow } from './receiptRows';
 import { splitWords } from './storeIndex';
 import {
@@ -15,6 +16,7 @@ import {
 import { isDepartmentLabel } from './vocabulary/items';
 
 const STORE_NUMBER = /(?: ?-)? {0,2}(?:(?:STORE|NO\.?) ?#? ?|# ?)[\d•]+.*$|(?: ?-)? {1,2}[\d•]{3,}$/i;
+const MISREAD_LETTER = /(?<=[A-Z])[015](?=[A-Z])|(?<=[A-Z]{2})[05](?!\d)|\b0(?=[A-Za-z]{2})/g;
 const EDGE_MARKS = /^[^\p{L}\d]+|[^\p{L}\d.')]+$/gu;
 
 export function isLocationRow({ upperText }: ReceiptRow): boolean {
@@ -40,7 +42,11 @@ export function listDomains(row: ReceiptRow): string[] {
 }
 
 function cleanName(text: string): string | null {
-  const name = text.replace(STORE_NUMBER, '').replace(EDGE_MARKS, '').replace(/ {2}/g, ' ');
+  const name = text
+    .replace(STORE_NUMBER, '')
+    .replace(EDGE_MARKS, '')
+    .replace(/ {2}/g, ' ')
+    .replace(MISREAD_LETTER, convertToLetters);
   const letterCount = name.match(/\p{L}/gu)?.length ?? 0;
   const isReadable =
     letterCount >= 3 && letterCount >= 0.6 * name.replace(/ /g, '').length && !/[/\\|<>{}=~]{2}/.test(name);
@@ -81,7 +87,9 @@ export function findPrintedName(rows: ReceiptRow[], headerRows: ReceiptRow[]): P
   });
   // A name is printed above the address. What follows the address is staff, opening hours or items.
   const addressIndex = headerRows.findIndex(isLocationRow);
-  const first = names.find(({ rowIndex }) => addressIndex < 0 || rowIndex < addressIndex);
+  const topNames = names.filter(({ rowIndex }) => addressIndex < 0 || rowIndex < addressIndex);
+  // A logo that was misread, or a branch code, has digits among its letters.
+  const first = topNames.find(({ name }) => !/[A-Za-z][\d/][A-Za-z]|^\d+-/.test(name)) ?? topNames[0];
   const fallbackName = greetedNames[0] ?? cleanName(domains[0]?.replace(/\d{5,}/g, '') ?? '');
   return confirmed ?? first ?? (fallbackName ? { name: fallbackName, rowIndex: null } : null);
 }

@@ -24,7 +24,10 @@ export interface ItemRow {
 const MAX_TITLE_ROW_COUNT = 3;
 
 const PRODUCT_CODE = /•|\b\d{4}-\d{3}-\d{3}\b/;
-const UNIT_PRICE_PREFIX = /(?:[@/]|\b(?:FOR|AT|X)) {0,2}$|^[\d.]{1,6} ?[LI1]B\b[^.]*$/i;
+const LEADING_CODE = /^(?:•|\d{4}-\d{3}-\d{3})[•\d-]* .*[A-Za-z]{2}/;
+const MODEL_NUMBER = /^(?=.*\d)\S{4,}$/;
+const UNIT_PRICE_PREFIX = /(?:[@/=]|\b(?:FOR|AT|X)) {0,2}$|^[\d.]{1,6} ?[LI1]B\b[^.]*$/i;
+const SENTENCE = / [a-z]+ [a-z]+[.!]$/;
 const HAS_AMOUNT = /\d\.\d\d/;
 
 function isNameRow(row: ReceiptRow | undefined): row is ReceiptRow {
@@ -32,6 +35,7 @@ function isNameRow(row: ReceiptRow | undefined): row is ReceiptRow {
     row?.amount === null &&
     row.kind === 'other' &&
     hasNameWord(row.text) &&
+    !SENTENCE.test(row.text) &&
     !COLUMN_HEADING.test(row.label) &&
     !TRANSACTION_ROW.test(row.upperText) &&
     !ITEM_ATTRIBUTE.test(row.upperText) &&
@@ -41,7 +45,7 @@ function isNameRow(row: ReceiptRow | undefined): row is ReceiptRow {
 
 /** The rows above a price without a name that name its item. */
 function selectNameIndexes(rows: ReceiptRow[], pendingIndexes: number[], priceRow: ReceiptRow): number[] {
-  const codedIndex = pendingIndexes.findLast((index) => PRODUCT_CODE.test(rows[index]?.maskedText ?? ''));
+  const codedIndex = pendingIndexes.findLast((index) => LEADING_CODE.test(rows[index]?.maskedText ?? ''));
   if (codedIndex !== undefined) return [codedIndex];
   const isTitle = /^\$|^QTY/.test(priceRow.upperText);
   return pendingIndexes.slice(isTitle ? -MAX_TITLE_ROW_COUNT : -1);
@@ -64,6 +68,7 @@ export function listItemRows(rows: ReceiptRow[], startIndex: number, endIndex: n
     const { amount } = row;
     if (!amount) {
       if (isDepartmentLabel(row.label) && index > 0) department = getName(index);
+      if (items.length === 0 && TRANSACTION_ROW.test(row.upperText)) department = null;
       if (isNameRow(row) && index > 0) pendingIndexes.push(index);
       else if (
         row.label !== '' &&
@@ -79,16 +84,15 @@ export function listItemRows(rows: ReceiptRow[], startIndex: number, endIndex: n
       removeVoidedItem(items, amount.cents);
     }
     const prefix = row.maskedText.slice(0, amount.startIndex);
-    const isGoods =
-      row.kind === 'other' || (row.kind === 'tender' && /^•/.test(prefix) && !/[*X]{4}/.test(prefix));
-    if (amount.isNegative || !isGoods || UNIT_PRICE_PREFIX.test(prefix)) continue;
+
+    if (amount.isNegative || row.kind !== 'other' || UNIT_PRICE_PREFIX.test(prefix)) continue;
 
     const item = { amount, department, startIndex: index, priceIndex: index, isNamedInRow: false };
     const nameIndexes = selectNameIndexes(rows, pendingIndexes, row);
     const hasCode = PRODUCT_CODE.test(prefix);
     const ownName = cleanItemName(prefix);
     // Best Buy prints an item number, a model number and the price, and the description below them.
-    const isModelNumber = hasCode && /^\S*\d\S*$/.test(ownName) && isNameRow(rows[index + 1]);
+    const isModelNumber = hasCode && MODEL_NUMBER.test(ownName) && isNameRow(rows[index + 1]);
     if (hasNameWord(ownName) && !isModelNumber) {
       items.push({ ...item, name: ownName, isNamedInRow: true });
     } else if (nameIndexes[0] !== undefined && !isModelNumber) {
@@ -106,7 +110,7 @@ export function listItemRows(rows: ReceiptRow[], startIndex: number, endIndex: n
     } else if (isModelNumber) {
       items.push({ ...item, name: getName(++index) });
     } else if (hasCode || amount.hasFlag) {
-      items.push({ ...item, name: ownName || prefix.trim() });
+      items.push({ ...item, name: ownName || `#${prefix.replace(/\D/g, '').slice(-4)}` });
     }
     pendingIndexes = [];
   }

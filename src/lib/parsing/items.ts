@@ -18,7 +18,7 @@ const TRAILING_ROW_COUNT = 1;
 const sumPrices = (items: ItemRow[]) => items.reduce((sum, item) => sum + item.amount.cents, 0);
 
 function isSummaryRow(row: ReceiptRow): boolean {
-  if (row.kind === 'tender') return row.amount !== null && !row.maskedText.startsWith('•');
+  if (row.kind === 'tender') return row.amount !== null;
   if (SUMMARY_KINDS.includes(row.kind)) return row.amount !== null || /^(?:SUB ?)?TOTAL$/.test(row.label);
   return false;
 }
@@ -45,7 +45,7 @@ function removeUnlabelledSummary(rows: ReceiptRow[], items: ItemRow[]): ItemRow[
     const isSum = index > 0 && item.amount.cents === runningCents;
     runningCents += item.amount.cents;
     if (!row || row.maskedText.includes('•') || item.amount.hasFlag) return false;
-    if (isSum && LOOSE_TOTAL.test(row.label)) return true;
+    if (isSum && (LOOSE_TOTAL.test(row.label) || /(?<!GIFT) CARD$/.test(row.label))) return true;
     const isAfterTax = rows[item.priceIndex - 1]?.kind === 'tax' && index === items.length - 1 && index > 0;
     const isBeforeTax = rows[item.priceIndex + 1]?.kind === 'tax';
     return (

@@ -24,7 +24,7 @@ function restoreKeyword(word: string): string {
     (entry) =>
       Math.abs(entry.key.length - key.length) <= entry.editLimit &&
       distance(entry.key, key) <= entry.editLimit &&
-      distance(entry.keyword, letters) <= entry.editLimit,
+      distance(entry.keyword.replace(/I/g, 'T'), letters.replace(/I/g, 'T')) <= entry.editLimit,
   );
   return edited?.keyword ?? word;
 }

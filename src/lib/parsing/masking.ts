@@ -12,7 +12,7 @@ const LONG_RUN = /[\d０-９]{5,}/g;
  * two groups of four. A following price, time or date is not one of the groups.
  */
 const DIGIT_GROUPS =
-  /[\d０-９]+(?:(?:(?:[^\S\n]|[-–—_]){1,12}(?!\d{1,3}[.,:/]\d\d?(?!\d))|[.,/·](?=\d{3})|(?<=\d{4})[ -]?\r?\n(?=\d{4}))[\d０-９]+)*/g;
+  /[\d０-９]+(?:(?:(?:[^\S\n]|[-–—_]){1,12}(?!\d{1,3}[.,:/]\d\d?(?!\d)|20\d\d-\d\d-\d\d(?![\d-]))|[.,/·](?=\d{3})|(?<=\d{4})[ -]?\r?\n(?=\d{4}(?!-\d\d-)))[\d０-９]+)*/g;
 /** Four groups of four in which OCR read some digits as letters. */
 const MISREAD_GROUPS = /\b[\dOoIlSBZ]{4}(?:[ -]{0,2}[\dOoIlSBZ]{4}){3}\b/g;
 /** The issuer digits that some tills print before the masked middle, as in 401288******1881. */

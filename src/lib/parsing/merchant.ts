@@ -10,7 +10,7 @@ import {
   listSignatureEvidence,
   type StoreEvidence,
 } from './storeEvidence';
-import { getStoreIndex } from './storeIndex';
+import { getStoreIndex, resemblesStore } from './storeIndex';
 
 /** Each kind counts once per store. */
 const EVIDENCE_WEIGHTS: Record<EvidenceKind, number> = {
@@ -48,16 +48,22 @@ export function findMerchant(
   const [itemStart, itemEnd] = [items[0]?.startIndex ?? rows.length, items.at(-1)?.endIndex ?? rows.length];
   const headerRows = rows.slice(0, Math.min(itemStart, MAX_HEADER_ROW_COUNT));
   const textRows = [...rows.slice(0, itemStart), ...rows.slice(itemEnd)];
+  const itemRowIndexes = new Set(items.flatMap((item) => [item.startIndex, item.priceIndex]));
   const printedName = findPrintedName(textRows, headerRows);
   const printedNameIndex = printedName?.rowIndex ?? null;
 
   const { stores, score } = rankStores([
     ...listHeaderEvidence(index, headerRows, printedNameIndex ?? headerRows.length),
     ...listBodyEvidence(index, textRows),
-    ...listSignatureEvidence(index, rows),
+    ...listSignatureEvidence(
+      index,
+      rows.filter((_, rowIndex) => !itemRowIndexes.has(rowIndex)),
+    ),
   ]);
   const [store] = stores;
-  if (!store || (score < DECISIVE_SCORE && printedNameIndex !== null)) {
+  const isContradicted =
+    printedName && printedNameIndex !== null && store && !resemblesStore(index, printedName.name, store);
+  if (!store || (score < DECISIVE_SCORE && isContradicted)) {
     return { merchant: printedName?.name ?? null, policyIds: [] };
   }
   const policyIds = catalog.policies.filter((policy) => stores.includes(policy)).map((policy) => policy.id);

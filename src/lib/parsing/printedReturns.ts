@@ -86,7 +86,9 @@ export function findPrintedReturns(
     ...findPeriodTerms(rows),
   ]) {
     const itemIndex = itemIndexByRow.get(rowIndex);
-    if (itemIndex !== undefined) result.itemTerms[itemIndex] ??= { term, quote };
+    // "Returns within 14 days" below the last item is worded for the whole purchase.
+    const isGeneral = itemIndex === items.length - 1 && /\b(?:RETURNS|REFUNDS|ALL)\b/i.test(quote);
+    if (itemIndex !== undefined && !isGeneral) result.itemTerms[itemIndex] ??= { term, quote };
     else if (!namesCategory) result.receiptTerm ??= { term, quote };
   }
   return result;

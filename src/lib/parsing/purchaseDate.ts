@@ -5,7 +5,7 @@ import { resolveMention } from './dateMentions';
 import type { ClassifiedDate, DateRole } from './dateRoles';
 import type { ReceiptRow } from './receiptRows';
 
-const ROLE_WEIGHTS: Partial<Record<DateRole, number>> = { purchase: 8, timestamp: 3, unlabelled: 1 };
+const ROLE_WEIGHTS: Partial<Record<DateRole, number>> = { purchase: 8, timestamp: 3, unlabelled: 0.5 };
 const BARCODE_WEIGHT = 3;
 const MAX_CANDIDATE_COUNT = 4;
 /** Of two readings, one that is older than this is taken to be misread. */

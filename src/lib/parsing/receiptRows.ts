@@ -23,8 +23,13 @@ export interface ReceiptRow {
 }
 
 const LABEL_WORD = /\b[A-Z]{2,}(?=\d?\b)/g;
+const CODE = /[\d•]{8}/;
+const LEADING_CODE = /^[\d•]{8,14} {1,2}[A-Z]/;
+/** A last cell without digits after a labelled amount. */
+const STRAY_CELL = /^(.{0,60}[A-Za-z]{3}.{0,60}\.\d\d) {2}[^\d/]{1,24}$/;
 const LEADING_AMOUNT = /^\$?\d+\.\d\d(?= +TOTAL PURCHASE)/;
-const PERCENT_OFF = /[\d%] ?[O0]FF\b/;
+/** "20% off" at the start of a row or directly before its amount. Elsewhere it can be part of an item's name. */
+const PERCENT_OFF = /^\W{0,2}[\d.]{1,6}%? ?[O0]FF\b|[\d%] ?[O0]FF \$?\d+\.\d\d$/;
 
 /** One spelling for full-width characters, dashes, quotes and spacing. OCR reads underlines as underscores. */
 export function normalizeText(text: string): string {
@@ -42,19 +47,36 @@ export function normalizeText(text: string): string {
     .join('\n');
 }
 
-function classifyLabel(label: string, upperText: string): RowKind {
-  if (label.length > MAX_LABEL_LENGTH) return 'other';
-  const kind = ROW_KIND_PATTERNS.find(([, pattern]) => pattern.test(label))?.[0];
-  return kind ?? (PERCENT_OFF.test(upperText) && /^[$\d]/.test(upperText) ? 'discount' : 'other');
+function getLabel(upperText: string): string {
+  return upperText.match(LABEL_WORD)?.join(' ') ?? '';
+}
+
+function classifyLabel(label: string): RowKind {
+  if (label === '' || label.length > MAX_LABEL_LENGTH) return 'other';
+  return ROW_KIND_PATTERNS.find(([, pattern]) => pattern.test(label))?.[0] ?? 'other';
+}
+
+function classifyPricedRow(upperText: string, labelText: string, amount: Amount): RowKind {
+  const kind = classifyLabel(getLabel(labelText));
+  if (kind === 'discount' || kind === 'itemDetail') return kind;
+  if (PERCENT_OFF.test(upperText)) return 'discount';
+  // CREDIT CARD HOLDER with a product code is an item.
+  if (LEADING_CODE.test(labelText) || (amount.hasFlag && CODE.test(labelText))) return 'other';
+  if (kind !== 'other' || CODE.test(labelText)) return kind;
+  // Text beside the receipt, or on its back, can share a row with a sum's label.
+  const lastCellKind = classifyLabel(getLabel(labelText.trim().split(CELL_SEPARATOR).at(-1) ?? ''));
+  return lastCellKind === 'total' && /TOTAL|BALANCE/.test(labelText) ? 'total' : 'other';
 }
 
 function createRow(text: string, maskedText: string): ReceiptRow {
   const upperText = restoreKeywords(text);
-  const trailingAmount = findTrailingAmount(text);
-  const amount = trailingAmount ?? findTrailingAmount(LEADING_AMOUNT.exec(upperText)?.[0] ?? '');
-  const labelText = trailingAmount ? restoreKeywords(text.slice(0, trailingAmount.startIndex)) : upperText;
-  const label = labelText.match(LABEL_WORD)?.join(' ') ?? '';
-  return { text, maskedText, upperText, label, amount, kind: classifyLabel(label, upperText) };
+  const leadingAmount = findTrailingAmount(LEADING_AMOUNT.exec(upperText)?.[0] ?? '');
+  const amount =
+    leadingAmount ?? findTrailingAmount(text) ?? findTrailingAmount(STRAY_CELL.exec(text)?.[1] ?? '');
+  const labelText = amount && !leadingAmount ? restoreKeywords(text.slice(0, amount.startIndex)) : upperText;
+  const label = getLabel(labelText);
+  const kind = amount ? classifyPricedRow(upperText, labelText, amount) : classifyLabel(label);
+  return { text, maskedText, upperText, label, amount, kind };
 }
 
 /** `text` is the result of `normalizeText`. */

@@ -1,75 +1,65 @@
+import { type BoxPair, estimateRowSlopes, NEIGHBOR_COUNT } from './rowSlopes';
 import { createTextBoxes, hasGeometry, type TextBox } from './textBoxes';
 import type { OcrLine } from './types';
 
 export const CELL_SEPARATOR = '  ';
 
-/** Boxes are compared with this many neighbors only, which keeps the cost linear. */
-const NEIGHBOR_COUNT = 12;
 /** The largest vertical offset between two cells of one row, in text heights. */
 const MAX_OFFSET = 0.6;
+/** Bounds the cost of merging when very many boxes are in line. */
+const MAX_CELL_COUNT = 32;
 
-interface Link {
-  first: number;
-  second: number;
-  cost: number;
-}
-
+/** Neighboring cells can overlap by about one character. */
 function overlapsHorizontally(a: TextBox, b: TextBox): boolean {
   const overlap = Math.min(a.right, b.right) - Math.max(a.left, b.left);
-  return (
-    overlap > Math.min(Math.min(a.height, b.height) * 1.2, (a.right - a.left) / 2, (b.right - b.left) / 2)
-  );
+  return overlap > Math.min(a.height * 1.2, b.height * 1.2, (a.right - a.left) / 2, (b.right - b.left) / 2);
 }
 
-/** Paper curls, so the slope of the text is averaged over the boxes around `index`, long ones counting most. */
-function getLocalSlope(boxes: TextBox[], box: TextBox, index: number): number {
-  let [slopeSum, weightSum] = [0, 0];
-  for (const other of boxes.slice(Math.max(0, index - NEIGHBOR_COUNT), index + NEIGHBOR_COUNT)) {
-    if (Math.abs(other.slope) > 0.5) continue;
-    const distance = (other.centerY - box.centerY) / (3 * box.height);
-    const weight = (other.right - other.left) ** 2 / (1 + distance ** 2);
-    slopeSum += other.slope * weight;
-    weightSum += weight;
-  }
-  return weightSum > 0 ? slopeSum / weightSum : 0;
-}
-
-function listLinks(boxes: TextBox[], slopes: number[]): Link[] {
-  const links: Link[] = [];
+function listPairs(boxes: TextBox[]): BoxPair[] {
+  const pairs: BoxPair[] = [];
   boxes.forEach((box, first) => {
-    boxes.slice(first + 1, first + 1 + NEIGHBOR_COUNT).forEach((other, step) => {
-      if (overlapsHorizontally(box, other)) return;
-      const second = first + 1 + step;
-      const slope = ((slopes[first] ?? 0) + (slopes[second] ?? 0)) / 2;
-      const offset = other.centerY - box.centerY - slope * (other.centerX - box.centerX);
-      const cost = Math.abs(offset) / ((box.height + other.height) / 2);
-      if (cost < MAX_OFFSET) links.push({ first, second, cost });
-    });
+    for (let second = first + 1; second <= first + NEIGHBOR_COUNT; second++) {
+      const other = boxes[second];
+      if (!other || overlapsHorizontally(box, other)) continue;
+      const height = (box.height + other.height) / 2;
+      const [dx, dy] = [(other.centerX - box.centerX) / height, (other.centerY - box.centerY) / height];
+      pairs.push({ first, second, dx, dy });
+    }
   });
-  return links.sort((a, b) => a.cost - b.cost);
+  return pairs;
+}
+
+/** Joins the best aligned pairs first, and never puts two boxes that overlap into one row. */
+function joinPairs(boxes: TextBox[], pairs: BoxPair[], slopes: number[]): number[][] {
+  const getOffset = ({ first, second, dx, dy }: BoxPair) =>
+    Math.abs(dy - ((slopes[first]! + slopes[second]!) / 2) * dx);
+  const alignedPairs = pairs
+    .filter((pair) => getOffset(pair) < MAX_OFFSET)
+    .sort((a, b) => getOffset(a) - getOffset(b));
+  const rowByBox = boxes.map((_, index) => [index]);
+  for (const { first, second } of alignedPairs) {
+    const [row, otherRow] = [rowByBox[first]!, rowByBox[second]!];
+    if (row === otherRow || row.length + otherRow.length > MAX_CELL_COUNT) continue;
+    if (row.some((a) => otherRow.some((b) => overlapsHorizontally(boxes[a]!, boxes[b]!)))) continue;
+    row.push(...otherRow);
+    for (const index of otherRow) rowByBox[index] = row;
+  }
+  return [...new Set(rowByBox)];
 }
 
 function groupBoxes(boxes: TextBox[]): TextBox[][] {
-  const slopes = boxes.map((box, index) => getLocalSlope(boxes, box, index));
-  const rowByBox = new Map(boxes.map((box) => [box, [box]]));
-  for (const { first, second } of listLinks(boxes, slopes)) {
-    const row = rowByBox.get(boxes[first]!)!;
-    const otherRow = rowByBox.get(boxes[second]!)!;
-    if (row === otherRow || row.some((a) => otherRow.some((b) => overlapsHorizontally(a, b)))) continue;
-    row.push(...otherRow);
-    for (const box of otherRow) rowByBox.set(box, row);
-  }
+  const pairs = listPairs(boxes);
+  const slopes = estimateRowSlopes(boxes, pairs);
+  // Rows are ordered by where they cross the middle of the receipt.
   const middleX = boxes.reduce((sum, box) => sum + box.centerX, 0) / boxes.length;
-  const yByBox = new Map(
-    boxes.map((box, index) => [box, box.centerY + slopes[index]! * (middleX - box.centerX)]),
-  );
-  return [...new Set(rowByBox.values())]
-    .map((row) => ({ row, y: row.reduce((sum, box) => sum + yByBox.get(box)!, 0) / row.length }))
+  const middleYs = boxes.map((box, index) => box.centerY + slopes[index]! * (middleX - box.centerX));
+  return joinPairs(boxes, pairs, slopes)
+    .map((row) => ({ row, y: row.reduce((sum, index) => sum + middleYs[index]!, 0) / row.length }))
     .sort((a, b) => a.y - b.y)
-    .map(({ row }) => row.sort((a, b) => a.centerX - b.centerX));
+    .map(({ row }) => row.map((index) => boxes[index]!).sort((a, b) => a.centerX - b.centerX));
 }
 
-/** The lines of each printed row, left to right. Lines without geometry follow, one row each. */
+/** The lines of each printed row, left to right. Lines without geometry follow in their order, one row each. */
 export function groupLines(lines: OcrLine[]): OcrLine[][] {
   const textLines = lines.filter((line) => line.text.trim() !== '');
   return [
@@ -78,6 +68,7 @@ export function groupLines(lines: OcrLine[]): OcrLine[][] {
   ];
 }
 
+/** The printed rows from top to bottom, whatever the order of `lines` and the rotation of the photo. */
 export function buildRows(lines: OcrLine[]): string[] {
   return groupLines(lines).map((row) => row.map((line) => line.text.trim()).join(CELL_SEPARATOR));
 }

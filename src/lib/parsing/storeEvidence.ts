@@ -16,6 +16,8 @@ export interface StoreEvidence {
 }
 
 const MAX_ALIAS_WORD_COUNT = 5;
+/** OCR reads a logo's symbol as a single character. */
+const NAME_PREFIX = /^(?:THE|WWW|YOUR|.)$/;
 
 const toEvidence = (kind: EvidenceKind, aliases: StoreAlias[]) =>
   aliases.map(({ store }) => ({ kind, store }));
@@ -36,8 +38,7 @@ function matchLeadingAliases(index: StoreIndex, words: string[]): { aliases: Sto
 /** The stores that `words` name: a distinctive name may be followed by a branch, an ambiguous one may not. */
 function matchName(index: StoreIndex, words: string[]): StoreAlias[] {
   const { aliases, rest } = matchLeadingAliases(index, words);
-  if (aliases.length === 0 && /^(?:THE|WWW|YOUR)$/.test(words[0] ?? ''))
-    return matchName(index, words.slice(1, 8));
+  if (aliases.length === 0 && NAME_PREFIX.test(words[0] ?? '')) return matchName(index, words.slice(1, 8));
   return aliases.filter(
     (alias) =>
       alias.isDistinctive || rest.every((word) => STORE_SUFFIX.test(word)) || /^\d{3,}$/.test(rest[0] ?? ''),
@@ -67,7 +68,9 @@ export function listHeaderEvidence(
         (alias.isDistinctive || (rowIndex <= printedNameIndex && !/, ?[A-Z]{2}\b/.test(row.upperText))),
     );
     if (aliases.length > 0) return [...evidence, ...toEvidence('header', aliases)];
-    if (isLocationRow(row) || rowIndex > printedNameIndex + 1) continue;
+    if (isLocationRow(row) || LANDMARK.test(row.upperText) || rowIndex > printedNameIndex + 1) continue;
+    if (rowIndex === printedNameIndex)
+      evidence.push(...toEvidence('similarHeader', listMentions(index, row)));
     const names = new Set(
       [words, twoRowWords, words.slice(0, 1), words.slice(0, 2)].map((part) => part.join('')),
     );
@@ -94,15 +97,12 @@ function listDomainEvidence(index: StoreIndex, domain: string): StoreEvidence[] 
   }));
 }
 
-function listMentions(index: StoreIndex, row: ReceiptRow): StoreEvidence[] {
+function listMentions(index: StoreIndex, row: ReceiptRow): StoreAlias[] {
   const words = splitWords(row.upperText);
   const aliases = words.flatMap(
     (_, start) => matchLeadingAliases(index, words.slice(start, start + 3)).aliases,
   );
-  return toEvidence(
-    'mention',
-    aliases.filter((alias) => alias.isDistinctive),
-  );
+  return aliases.filter((alias) => alias.isDistinctive);
 }
 
 /** `textRows` are the rows outside the items. */
@@ -123,7 +123,7 @@ export function listBodyEvidence(index: StoreIndex, textRows: ReceiptRow[]): Sto
     return [
       ...greeted,
       ...listDomains(row).flatMap((domain) => listDomainEvidence(index, domain)),
-      ...listMentions(index, row),
+      ...toEvidence('mention', listMentions(index, row)),
     ];
   });
 }

@@ -86,3 +86,15 @@ export function findSimilarAliases(index: StoreIndex, name: string): StoreAlias[
     );
   });
 }
+
+/** Whether `printedName` may be the store's logo misread, a fragment of it, or its name with a branch. */
+export function resemblesStore(index: StoreIndex, printedName: string, store: Store): boolean {
+  const key = getConfusionKey(splitWords(printedName.toUpperCase()).join(''));
+  return index.aliases.some(
+    ({ store: owner, confusionKey }) =>
+      owner === store &&
+      (key.startsWith(confusionKey) ||
+        confusionKey.includes(key) ||
+        distance(confusionKey, key) <= confusionKey.length / 2),
+  );
+}

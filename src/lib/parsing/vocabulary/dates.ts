@@ -32,11 +32,14 @@ export const ESTIMATE_WORD =
 
 /** Introduces the last day of something: of returns, if the sentence is about returns. */
 export const LAST_DAY_LABEL =
-  /(?:THRU|THROU\w{0,3}|UNTIL|\bTILL?|\b[B8]Y|BEFORE|LATER THAN|UP TO|EXPIRES?|EXPIRATION|\bEXP|ENDS|CLOSE[SD]|DEADLINE|LAST DAY[A-Z /]{0,28}|(?:RETURN|REFUND|EXCHANGE)S?(?: DATE)?)(?: ON| IS| DATE| OF| AFTER)?$|\bNO (?:RETURNS?|REFUNDS?)[A-Z /]{0,24} AFTER$/;
+  /(?:THRU|THROU\w{0,3}|UNTIL|\bTILL?|\b[B8]Y|BEFORE|LATER THAN|UP TO|EXPIRES?|EXPIRATION|\bEXP|ENDS|CLOSE[SD]|DEADLINE|LAST DAY[A-Z /]{0,28}|RETURN DATE)(?: ON| IS| DATE| OF| AFTER)?$|\bNO (?:RETURNS?|REFUNDS?)[A-Z /]{0,24} AFTER$/;
+
+/** Tested against the text directly after a date. */
+export const LAST_DAY_SUFFIX = /^ {1,2}(?:IS (?:THE|YOUR) )?LAST DAY (?:TO|FOR) (?:RETURN|REFUND|EXCHANGE)/;
 
 /** Introduces a date that is not the purchase, even with a time beside it. */
 export const UNRELATED_LABEL =
-  /(?:EXPIR\w*|\bEXP|VALID|THRU|THROUGH|UNTIL|BEFORE|AFTER|BETWEEN|AS OF|SINCE|STARTS?|STARTING|BEGIN\w*|\bENDS?|ENDING|EFFECTIVE|BIRTH\w*|\bDOB|ARRIV\w+|DELIVERY|SHIP\w*|PICK ?UP|READY|\bDUE|RENEW\w*|PRINTED|PROMISED|REDEEM\w*|(?:USE|SELL|BEST|ENTER|COMPLETE) BY)(?: ON| BY| DATE| FROM)?$/;
+  /(?:EXPIR\w*|\bEXP|VALID|THRU|THROUGH|UNTIL|BEFORE|AFTER|BETWEEN|AS OF|SINCE|STARTS?|STARTING|BEGIN\w*|\bENDS?|ENDING|EFFECTIVE|BIRTH\w*|\bDOB|ARRIV\w+|DELIVERY|SHIP\w*|PICK ?UP|READY|\bDUE|RENEW\w*|PROMISED|REDEEM\w*|(?:USE|SELL|BEST|ENTER|COMPLETE) BY)(?: ON| BY| DATE| FROM)?$/;
 
 /** The text between the two dates of a period. */
 export const RANGE_CONNECTOR = /^[\s,]{0,3}(?:-|TO|AND|&|THRU|THROUGH)\s{0,3}$/;

@@ -1,19 +1,20 @@
 /** Directly precedes the store's own name. */
 export const GREETING =
-  /\b(?:WELCOME ?TO|THANKS?(?: ?YOU)?,? ?FOR ?(?:SHOPPING|DINING|CHOOSING|VISITING|YOUR (?:ORDER|PURCHASE))(?: ?(?:WITH US )?(?:AT|WITH|FROM))?|YOUR (?:ORDER|RECEIPT) FROM)(?: YOUR)?\b ?/i;
+  /\b(?:WELCO[MN]E ?TO|THANKS?(?: ?YOU)?,? ?FOR ?(?:SHOPPING|DINING|CHOOSING|VISITING|YOUR (?:ORDER|PURCHASE))(?: ?(?:WITH US )?(?:AT|WITH|FROM))?|YOUR (?:ORDER|RECEIPT) FROM)(?: YOUR)?\b ?/i;
 
 /** Follows a greeting without being a name. */
 export const GREETING_FILLER = /^(?:US|OUR|WITH|AT|HERE|TODAY|LOCAL|PLEASE)\b/i;
 
+/** Starts with a house number, or names a suite. */
 export const STREET_ADDRESS =
-  /^#?\d[\d-]{0,6} .{0,40}\b(?:ST|STREET|AVE?|AVENUE|RD|ROAD|B[L1]VD|BOULEVARD|DR|DRIVE|HWY|HIGHWAY|PKWY|PARKWAY|WAY|LN|LANE|PIKE|CT|PL|PLACE|PLAZA|BROADWAY|CIRCLE|SQ|SQUARE|ROUTE)\b|^#?\d{3,5} {1,2}[A-Z]|\b(?:SUITE|STE|P\.?O\.? BOX) #?\d/;
+  /^#?[A-Z]?\d[\dO-]{0,6} .{0,40}\b(?:ST|STREET|AVE?|AVENUE|RD|ROAD|B[L1]VD|BOULEVARD|DR|DRIVE|HWY|HIGHWAY|PKWY|PARKWAY|WAY|LN|LANE|PIKE|CT|PL|PLACE|PLAZA|BROADWAY|CIRCLE|SQ|SQUARE|ROUTE)\b|^#?[A-Z]?\d[\dO]{1,4} {1,2}[NSEW]\.? |^#?\d[\dO]{2,4} {1,2}[A-Z]|\b(?:SUITE|STE|P\.?O\.? BOX) #?\d/;
 
 const STATE_CODES =
   'AL|AK|AZ|AR|CA|CO|CT|DC|DE|FL|GA|HI|ID|IL|IN|IA|KS|KY|LA|ME|MD|MA|MI|MN|MS|MO|MT|NE|NV|NH|NJ|NM|NY|NC|ND|OH|OK|OR|PA|RI|SC|SD|TN|TX|UT|VT|VA|WA|WV|WI|WY';
 
 /** A city with its state or ZIP code. Without a comma, CO is more often "Company". */
 export const CITY = new RegExp(
-  String.raw`, ?(?:${STATE_CODES})\b\.?(?: |$)|[A-Z] (?!CO|IN|ME)(?:${STATE_CODES})$|[A-Z][,.]? {1,2}\d{5}(?:-\d{4})?$`,
+  String.raw`, ?(?:${STATE_CODES})\b\.?(?: |$)|[A-Z] (?!CO|IN|ME)(?:${STATE_CODES})$|[A-Z0][,.]? {1,2}\d{5}(?:-\d{4})?$`,
 );
 
 export const PHONE_NUMBER = /\(?\d{3} ?[-.)] {0,2}\d{3} ?[-. ] ?\d{4}/;

@@ -18,22 +18,22 @@ export const STORE_SIGNATURES: Record<string, RegExp> = {
   amazon: /ORDER(?:NUMBER)?11\d{15}(?!\d)|AMAZONCOMORDER/,
   apple: /APPLECOMRETAIL/,
   'best-buy': /MYBESTBUY|REWARDZONE/,
-  costco: /WHSE\d{1,4}TRM|^[A-Z]?WH[O0I]{1,2}LESALE$/m,
-  cvs: /EXTRACARE|EXTRABUCKS|CVSHEALTH|TRN\d{4}CSHR\d{7}STR/,
+  costco: /WHSE\d{1,4}TRM|^[A-Z]?WH[O0I]{1,2}LESALE\n/,
+  cvs: /EXTRACARE(?:CARD|SAVINGS|COUPON)|EXTRABUCKS|CVSHEALTH|TRN\d{4}CSHR\d{7}STR/,
   'dollar-general': /DGCUSTOMERFIRST|SAVETIMESAVEMONEY/,
-  'home-depot': /HOWDOERS|GETMOREDONE|MORESAVINGMOREDOING|^MOREDOING$|PROXTRA|POLICYIDDAYS/m,
+  'home-depot': /HOWDOERS|^GETMOREDONE$|MORESAVINGMOREDOING|^MOREDOING$|PROXTRA|POLICYIDDAYS/m,
   kohls: /KOHLSCASH/,
   kroger: /KROGERPLUS/,
   lowes: /LOWESHOMECENTERS|MYLOWES/,
-  menards: /SAVEBIGMONEY/,
+  menards: /^SAVEBIGMONEY$/m,
   publix: /SHOPPINGISAPLEASURE/,
   ross: /DRESSFORLESS|TELLROSS|ROSSLISTENS/,
-  'sams-club': /CLUBMANAGER/,
+  'sams-club': /SA[MN]SCLUB|^SA[MN]S\n(?:.*\n){0,3}CLUBMANAGER/m,
   target:
-    /EXPECTMORE|MOREPAYLESS|TARGET(?:CIRCLE|RUN|REDCARD)|INFORMTARGET|^CARTWHEE[L1]\d|^REC2\d{17}|VCD\d{9}/m,
+    /^EXPECTMORE(?:PAY|$)|MOREPAYLESS|TARGET(?:CIRCLE|RUN|REDCARD)|INFORMTARGET|^CARTWHEE[L1]\d|^REC2\d{17}|VCD\d{9}/m,
   walgreens: /MYWALGREENS|RFN\d{20}|CORNEROFHAPPY/,
   walmart:
-    /SAVEMONEYLIVE|LIVEBETTER$|ALWAYSLOWPRICES|LOWPRICESYOUCANTRUST|WMSUPERCENTER|^ST\d{4,5}[O0]P\d{4,8}TE\d/m,
+    /SAVEMONEYLIVE|^SAVE.{4,8}BETTER$|^SA.{4,7}LIVEBE|^ALWAYSLOWPRICES|LOWPRICESYOUCANTRUST|WMSUPERCENTER|^ST\d{4,5}[O0]P\d{4,8}TE\d/m,
   'whole-foods-market': /WFMCOM|AMERICASHEALTHIESTGROCERY/,
 };
 
@@ -45,7 +45,7 @@ export const OTHER_CHAIN_NAMES = `
   Food Lion, Forever 21, Fred Meyer, Fry's Electronics, Gelson's, Giant Eagle, Goodwill, Grocery Outlet, H-E-B, H Mart,
   Hannaford, Hard Rock Cafe, Harris Teeter, Hy-Vee, IHOP, In-N-Out, Jack in the Box, Jamba Juice, Jersey Mike's,
   Jimmy John's, Jo-Ann, KFC, King Soopers, Kmart, Little Caesars, McDonald's, Neiman Marcus, Olive Garden,
-  Outback Steakhouse, Panda Express, Panera Bread, Papa John's, Party City, Peet's Coffee, Pizza Hut, Popeyes, Ralphs,
+  Outback Steakhouse, Panda Express, Panera Bread, Papa John's, Party City, Peet's Coffee, Pizza Hut, Popeyes, Ralphs, 
   Red Lobster, Red Robin, Rite Aid, Save Mart, Sears, Shake Shack, ShopRite, Smart & Final, Sprouts Farmers Market,
   Starbucks, Stater Bros., Stop & Shop, Subway, Taco Bell, Texas Roadhouse, Total Wine & More, Toys R Us, Trader Joe's,
   Vons, Waffle House, Wegmans, Wendy's, Whataburger, WinCo Foods, Winn-Dixie, Hallmark
