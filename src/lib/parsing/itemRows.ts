@@ -26,7 +26,7 @@ const MAX_TITLE_ROW_COUNT = 3;
 const PRODUCT_CODE = /•|\b\d{4}-\d{3}-\d{3}\b/;
 const LEADING_CODE = /^(?:•|\d{4}-\d{3}-\d{3})[•\d-]* .*[A-Za-z]{2}/;
 const MODEL_NUMBER = /^(?=.*\d)\S{4,}$/;
-const UNIT_PRICE_PREFIX = /(?:[@/=]|\b(?:FOR|AT|X)) {0,2}$|^[\d.]{1,6} ?[LI1]B\b[^.]*$/i;
+const UNIT_PRICE_PREFIX = /(?:[@/]|TARE ?=|\b(?:FOR|AT|X)) {0,2}$|^[\d.]{1,6} ?[LI1]B\b[^.]*$/i;
 const SENTENCE = / [a-z]+ [a-z]+[.!]$/;
 const HAS_AMOUNT = /\d\.\d\d/;
 
