@@ -2,6 +2,10 @@ import { createWorker, OEM, PSM, type Line, type Worker } from 'tesseract.js';
 
 import type { OcrLine } from '@/lib/parsing/types';
 
+// Tesseract misreads the digits of a receipt that is narrower than this.
+const MIN_WIDTH_PIXELS = 1000;
+const MAX_SCALE = 2.5;
+
 let workerPromise: Promise<Worker> | undefined;
 
 async function startWorker(): Promise<Worker> {
@@ -15,8 +19,21 @@ async function startWorker(): Promise<Worker> {
   return worker;
 }
 
+async function loadEnlargedImage(uri: string): Promise<{ canvas: OffscreenCanvas; scale: number }> {
+  const blob = await (await fetch(uri)).blob();
+  const { width } = await createImageBitmap(blob);
+  const scale = Math.min(MAX_SCALE, Math.max(1, MIN_WIDTH_PIXELS / width));
+  const bitmap = await createImageBitmap(blob, {
+    resizeWidth: Math.round(width * scale),
+    resizeQuality: 'high',
+  });
+  const canvas = new OffscreenCanvas(bitmap.width, bitmap.height);
+  canvas.getContext('2d')?.drawImage(bitmap, 0, 0);
+  return { canvas, scale };
+}
+
 /** Tesseract reports an axis-aligned box. The slope of the baseline turns it into the corners of skewed text. */
-function convertLine({ text, bbox: { x0, y0, x1, y1 }, baseline }: Line): OcrLine {
+function convertLine({ text, bbox: { x0, y0, x1, y1 }, baseline }: Line, scale: number): OcrLine {
   const fall = Math.max(0, baseline.y1 - baseline.y0);
   const rise = Math.max(0, baseline.y0 - baseline.y1);
   return {
@@ -26,14 +43,15 @@ function convertLine({ text, bbox: { x0, y0, x1, y1 }, baseline }: Line): OcrLin
       { x: x1, y: y0 + fall },
       { x: x1, y: y1 - rise },
       { x: x0, y: y1 - fall },
-    ],
+    ].map(({ x, y }) => ({ x: x / scale, y: y / scale })),
   };
 }
 
 export async function recognizeLines(uri: string): Promise<OcrLine[]> {
   const worker = await (workerPromise ??= startWorker());
-  const { data } = await worker.recognize(uri, {}, { blocks: true });
+  const { canvas, scale } = await loadEnlargedImage(uri);
+  const { data } = await worker.recognize(canvas, {}, { blocks: true });
   return (data.blocks ?? [])
     .flatMap((block) => block.paragraphs)
-    .flatMap(({ lines }) => lines.map(convertLine));
+    .flatMap(({ lines }) => lines.map((line) => convertLine(line, scale)));
 }
