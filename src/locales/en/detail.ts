@@ -1,0 +1,63 @@
+export const detail = {
+  title: 'Receipt',
+  edit: 'Edit',
+  disclaimer: 'For reference only. Confirm with the merchant.',
+  nextReminder: {
+    today: 'Next reminder today at {{time}}',
+    tomorrow: 'Next reminder tomorrow at {{time}}',
+    later: 'Next reminder {{date}} at {{time}}',
+  },
+  returnedOn: 'Returned {{date}}',
+  itemReturned: 'Returned: {{name}}',
+  details: 'Details',
+  storeConditions: 'Conditions and exceptions',
+  storeConditionsHint: 'What {{storeName}} takes back, and how',
+  returnsDesk: 'Show at the returns desk',
+  noPhoto: 'This receipt has no photo',
+  delete: 'Delete receipt',
+  deleteTitle: 'Delete this receipt?',
+  deleteMessage: 'Its photos and reminders will be deleted too. This can’t be undone.',
+  deleteConfirm: 'Delete',
+  deleted: 'Receipt deleted',
+  shorterWindows: 'Shorter windows at this store',
+  shorterWindowsHint: 'Is anything here one of these? Tap it to move the deadline.',
+  wholeReceipt: 'The whole receipt',
+  deadlineUpdated: 'Deadline updated',
+  cautions: {
+    unverifiedSeasonalRule: {
+      title: 'You may have longer',
+      message: '{{storeName}} may allow more time for holiday purchases. Check its policy page.',
+    },
+    outdatedPolicy: {
+      title: 'The policy may have changed',
+      message: 'It was verified more than 180 days before this purchase. Check the policy page.',
+    },
+  },
+};
+
+export const reasoning = {
+  title: 'How we got this',
+  deadline: 'Deadline',
+  manual: 'Set by you',
+  lastDay: 'Last day',
+  policy: 'Policy',
+  categoryWindow: '{{category}}, {{window}}',
+  deliveredOrder: 'Delivered orders',
+  extraDays_one: '+{{count}} day',
+  extraDays_other: '+{{count}} days',
+  membershipExcluded: 'Doesn’t extend this item',
+  countsFrom: 'Counts from',
+  startEvents: {
+    purchase: 'Purchase',
+    delivery: 'Delivery',
+  },
+  deliveryNotCounted: 'Still counts from purchase',
+  calculation: '{{startDate}} plus {{window}} is {{date}}',
+  startIsDayOne: 'The store counts {{date}} as day 1.',
+  holidayRule: 'Holiday rule',
+  seasonal: {
+    extend: 'Extended to {{date}}',
+    replace: 'Ends {{date}}',
+  },
+  printed: 'Printed on the receipt',
+};

@@ -1,0 +1,35 @@
+import type * as english from '../en/home';
+
+export const home: typeof english.home = {
+  title: '小票',
+  scan: '扫描',
+  search: '搜索商店或商品',
+  closeSearch: '关闭搜索',
+  list: '列表',
+  calendar: '日历',
+  emptyTitle: '还没有小票',
+  emptyMessage: '扫一扫小票，就知道最晚哪天能退货。到期前我们会提醒你。',
+  privacy: '无需账号，所有数据只留在这部手机上。',
+  noResultsTitle: '没有结果',
+  noResultsMessage: '没有与“{{query}}”相符的商店或商品，试试更短的关键词。',
+  noDeadlinesOnDay: '这一天没有到期的退货。',
+  deadlineCount_one: '{{count}} 张小票到期',
+  deadlineCount_other: '{{count}} 张小票到期',
+  sections: {
+    thisWeek: '一周内',
+    later: '以后',
+    unknown: '截止日期未知',
+    closed: '已结束',
+  },
+  summary: {
+    returnable: '仍可退货',
+    thisWeek: '一周内到期',
+    open: '可退小票',
+    returned: '已退货',
+    closesToday: '{{merchant}} 今天截止',
+    closesOn: '{{merchant}} {{date}}截止',
+    nothingDue: '暂无即将到期的退货',
+  },
+  remindersOffTitle: '提醒已关闭',
+  remindersOffMessage: '请允许通知，Tillday 才能在退货截止前提醒你。',
+};
