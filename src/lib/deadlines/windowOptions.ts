@@ -67,6 +67,17 @@ export function listShorterWindows(policy: ReturnPolicy | null, draft: ReceiptIn
     .sort((first, second) => (first.windowDays ?? Infinity) - (second.windowDays ?? Infinity));
 }
 
+/** The items that `option` would give an earlier deadline. Assigning it to any other item would be a later one. */
+export function listItemsShortenedBy<Item extends ItemInput>(
+  policy: ReturnPolicy | null,
+  draft: DeadlineInput & { items: Item[] },
+  option: WindowOption,
+): Item[] {
+  return draft.items.filter((item) =>
+    isShorter(option, convertToOption(computeDeadline(policy, draft, item))),
+  );
+}
+
 export function isDeliveryDateUsed(policy: ReturnPolicy | null, draft: ReceiptInput): boolean {
   const isCountedFromDelivery = (item: ItemInput | null) =>
     computeDeadline(policy, draft, item).reasoning.some(

@@ -1,0 +1,1 @@
+export { MyStoresScreen as default } from '@/components/settings/MyStoresScreen';

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+
+import { Notice } from '@/components/ui/Notice';
+import { Pill, PillGroup } from '@/components/ui/Pill';
+import { useSettingsStore } from '@/hooks/useSettingsStore';
+import { useNotificationPermission } from '@/hooks/useStoredData';
+
+/** Shown while the user wants reminders and the OS blocks them. */
+export function RemindersOffBanner() {
+  const { t } = useTranslation();
+  const permission = useNotificationPermission();
+  const areRemindersEnabled = useSettingsStore((state) => state.settings.remindersEnabled);
+  if (permission !== 'denied' || !areRemindersEnabled) return null;
+  return (
+    <Notice
+      icon="notifications-off-outline"
+      title={t('home.remindersOffTitle')}
+      message={t('home.remindersOffMessage')}
+    >
+      <PillGroup>
+        <Pill label={t('common.openSettings')} onPress={() => void Linking.openSettings()} />
+      </PillGroup>
+    </Notice>
+  );
+}

@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/ui/Notice';
+import { Pill, PillGroup } from '@/components/ui/Pill';
+import { SelectField } from '@/components/ui/SelectField';
+import { useDraftEnvironment } from '@/hooks/useDraftEnvironment';
+import type { ReceiptForm } from '@/hooks/useReceiptForm';
+import { applyStore } from '@/lib/drafts/applyStore';
+import type { ParsedReceipt } from '@/lib/parsing/types';
+import { matchPolicies } from '@/lib/policies/matchStore';
+
+import { type StoreChoice, StoreSheet } from './StoreSheet';
+
+export function StoreField({ form, parsed }: { form: ReceiptForm; parsed: ParsedReceipt | null }) {
+  const { t } = useTranslation();
+  const environment = useDraftEnvironment();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [hasChosenStore, setHasChosenStore] = useState(false);
+  const { merchant } = form.values;
+  const { catalog } = environment;
+
+  const candidates =
+    parsed && !hasChosenStore
+      ? catalog.policies.filter(({ id }) => parsed.policyIds.includes(id))
+      : matchPolicies(catalog, merchant);
+
+  const chooseStore = (store: StoreChoice) => {
+    setIsSheetOpen(false);
+    setHasChosenStore(true);
+    form.editDraft((draft) => applyStore(draft, store, environment));
+  };
+
+  const policyChip = form.policy
+    ? { label: t('review.policyFound'), tone: 'success' as const }
+    : { label: t('review.noPolicy'), tone: 'textMuted' as const };
+
+  return (
+    <>
+      <SelectField
+        label={t('receipt.store')}
+        value={merchant || null}
+        placeholder={t('review.chooseStore')}
+        chip={merchant ? policyChip : undefined}
+        error={form.getError('merchant')}
+        warning={parsed && !merchant ? t('review.notRead') : undefined}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {!form.policy && candidates.length > 0 && (
+        <Notice
+          icon="help-circle-outline"
+          title={t('review.severalStoresTitle')}
+          message={t('review.severalStoresMessage')}
+        >
+          <PillGroup>
+            {candidates.map(({ id, storeName }) => (
+              <Pill
+                key={id}
+                label={storeName}
+                onPress={() => chooseStore({ merchant: storeName, policyId: id })}
+              />
+            ))}
+          </PillGroup>
+        </Notice>
+      )}
+      {isSheetOpen && (
+        <StoreSheet
+          initialQuery={form.policy ? '' : merchant}
+          onChoose={chooseStore}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { evaluateDraft } from '@/lib/deadlines/evaluateDraft';
+import type { MissingValue } from '@/lib/deadlines/types';
+import {
+  convertFormValues,
+  convertToFormValues,
+  getChangedFormValues,
+  receiptFormSchema,
+  type ReceiptFormValues,
+  suggestManualMode,
+} from '@/lib/forms/receiptForm';
+import { findPolicy } from '@/lib/policies/matchStore';
+import type { ReceiptDraft } from '@/lib/receipts/types';
+
+import { useFieldError } from './useFieldError';
+import { useServices } from './useServices';
+
+type ValidatedField =
+  'merchant' | 'totalText' | 'cardText' | 'deliveryDate' | 'manualDate' | 'manualDaysText';
+
+export type DateFieldName = 'purchaseDate' | 'deliveryDate' | 'manualDate';
+
+export type ReceiptForm = ReturnType<typeof useReceiptForm>;
+
+/** The Review form, with the draft and the deadline that its current values give. */
+export function useReceiptForm(initialDraft: ReceiptDraft, initialMissingValue?: MissingValue) {
+  const { policyCatalog } = useServices();
+  const translateError = useFieldError();
+  const { control, formState, getValues, setValues, trigger, handleSubmit } = useForm<ReceiptFormValues>({
+    defaultValues: {
+      ...convertToFormValues(initialDraft),
+      ...(initialMissingValue === 'policy' && { manualMode: suggestManualMode(initialDraft) }),
+    },
+    resolver: zodResolver(receiptFormSchema),
+  });
+  const [openDateField, setOpenDateField] = useState<DateFieldName | null>(
+    initialMissingValue === 'policy' ? null : (initialMissingValue ?? null),
+  );
+  const { errors, isDirty, isSubmitted } = formState;
+  const values = useWatch({ control, compute: (current) => current });
+  const draft = convertFormValues(values);
+
+  const setFields = (changes: Partial<ReceiptFormValues>) => {
+    setValues(changes, { shouldDirty: true });
+    // The whole form, because a change of the purchase date can resolve an error on another field.
+    if (isSubmitted) void trigger();
+  };
+
+  return {
+    values,
+    draft,
+    policy: findPolicy(policyCatalog, draft.policyId),
+    evaluation: evaluateDraft(policyCatalog, draft),
+    isDirty,
+    setFields,
+    /** The date field whose sheet is open. */
+    openDateField,
+    setOpenDateField,
+    enableManualDeadline: () => setFields({ manualMode: suggestManualMode(draft) }),
+    getError: (field: ValidatedField) => translateError(errors[field]),
+    /** Changes only the fields that `edit` changes, so text that is still being typed elsewhere stays. */
+    editDraft: (edit: (draft: ReceiptDraft) => ReceiptDraft) => {
+      const current = convertFormValues(getValues());
+      setFields(getChangedFormValues(current, edit(current)));
+    },
+    submit: (onValid: (draft: ReceiptDraft) => Promise<void>, onInvalid: () => void) =>
+      handleSubmit((validValues) => onValid(convertFormValues(validValues)), onInvalid)(),
+  };
+}

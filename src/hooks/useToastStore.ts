@@ -1,0 +1,19 @@
+import { AccessibilityInfo } from 'react-native';
+import { create } from 'zustand';
+
+export interface Toast {
+  kind: 'success' | 'problem';
+  message: string;
+  onUndo?: () => void;
+}
+
+export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+
+export function showToast(toast: Toast) {
+  useToastStore.setState({ toast });
+  AccessibilityInfo.announceForAccessibility(toast.message);
+}
+
+export function hideToast() {
+  useToastStore.setState({ toast: null });
+}
