@@ -17,15 +17,15 @@ const TAIL_LENGTH = 36;
 
 const PREFIX = String.raw`(?<![\d.,•])(?<sign>-(?=[$\d.])|- (?=\$)|\((?=[$\d.,]+\)))?(?:(?:USD ?)?[$] {0,2}-?|(?<= )[Ss](?=\d))?`;
 const UNITS = String.raw`(?<units>\d{1,3}(?:[,.]\d{3}){1,2}|\d{1,7}|(?<![A-Za-z])[\dOBIl]{1,3}|(?<![A-Za-z]))`;
-/** A flag is up to three letters or marks. OCR reads the flags O and T as 0 and 1. */
-const SUFFIX = String.raw`(?<minus> ?-)?(?<flags>[01](?=$| )|[ ]{0,2}[^\w\s/%@]{1,2})?(?<words>(?: {0,2}(?:[A-Za-z]{1,3}\d?(?![A-Za-z])|SALE)| {1,2}(?:\d|[^\w\s/%@]{1,2})|(?<=-)\d){0,2})$`;
+/** A flag is up to three letters or marks. OCR reads the flags O and T as 0, 1 and 7. */
+const SUFFIX = String.raw`(?<minus> ?-)?(?<flags>[017](?=$| )|[ ]{0,2}[^\w\s/%@]{1,2})?(?<words>(?: {0,2}(?:[A-Za-z]{1,3}\d?(?![A-Za-z])|SALE)| {1,2}(?:\d|[^\w\s/%@]{1,2})|(?<=-)\d){0,2})$`;
 
 const DECIMAL_AMOUNT = new RegExp(
   String.raw`${PREFIX}${UNITS} ?[.,] ?(?<fraction>[\dO]{2}|\d[oBSIl])${SUFFIX}`,
 );
-/** A decimal point that was read as a colon, a dash or a space. Only a cell of its own is trusted. */
+/** A decimal point that was read as a colon, a dash or a space. Trusted only where an amount must be. */
 const DAMAGED_AMOUNT = new RegExp(
-  String.raw`(?<=  |\$)\$?(?<units>\d{1,4})[:; '-](?<fraction>\d\d)${SUFFIX}`,
+  String.raw`(?<=  |\$|(?:OTAL|otal):? )\$?(?<units>\d{1,4})[:; '-](?<fraction>\d\d)${SUFFIX}`,
 );
 const WHOLE_DOLLARS = /(?<= {2})\$(?<units>\d{1,3}(?:,\d{3})+|\d{1,3})$/;
 /** A suffix that makes the number a size, a unit price or a time. */

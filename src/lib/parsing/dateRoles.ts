@@ -101,7 +101,9 @@ function classifyMention(
   const isSentence = (cell.match(/[A-Z]{2,}/g)?.length ?? 0) > MAX_WORD_COUNT;
   if (isSentence || [RETURN_WORD, OFFER_WORD].some((word) => `${prefix} ${cell}`.search(word) >= 0))
     return 'unrelated';
-  return PLAIN_DATE_LABEL.test(label) ? 'timestamp' : 'unlabelled';
+  if (PLAIN_DATE_LABEL.test(label)) return 'timestamp';
+  // A colon at the end of the row above is a label that was not understood.
+  return context.endsWith(':\n') ? 'unrelated' : 'unlabelled';
 }
 
 function isPeriod(text: string, start?: DateMention, end?: DateMention): boolean {

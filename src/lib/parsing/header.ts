@@ -4,6 +4,7 @@ import { convertToLetters } from './confusions';
 import type { ReceiptRow } from './receiptRows';
 import { splitWords } from './storeIndex';
 import {
+  BUSINESS_TYPE,
   CITY,
   DOMAIN,
   GREETING,
@@ -17,6 +18,8 @@ import { isDepartmentLabel } from './vocabulary/items';
 
 const STORE_NUMBER = /(?: ?-)? {0,2}(?:(?:STORE|NO\.?) ?#? ?|# ?)[\d•]+.*$|(?: ?-)? {1,2}[\d•]{3,}$/i;
 const MISREAD_LETTER = /(?<=[A-Z])[015](?=[A-Z])|(?<=[A-Z]{2})[05](?!\d)|\b0(?=[A-Za-z]{2})/g;
+/** A misread logo, or a branch code, has digits among its letters. */
+const GARBLED_NAME = /[A-Za-z]\d[A-Za-z]|\d[A-Z]?-|^\d+ \d/;
 const EDGE_MARKS = /^[^\p{L}\d]+|[^\p{L}\d.')]+$/gu;
 
 export function isLocationRow({ upperText }: ReceiptRow): boolean {
@@ -69,7 +72,12 @@ export function findPrintedName(rows: ReceiptRow[], headerRows: ReceiptRow[]): P
       !HEADER_BOILERPLATE.test(row.upperText) &&
       !isDepartmentLabel(row.label);
     const name = cleanName(greetedName ?? (isName ? row.maskedText : ''));
-    return name === null ? [] : { name, rowIndex };
+    if (name === null) return [];
+    const nextText = headerRows[rowIndex + 1]?.maskedText ?? '';
+    return {
+      name: BUSINESS_TYPE.test(nextText) ? `${name} ${nextText}`.slice(0, MAX_NAME_LENGTH) : name,
+      rowIndex,
+    };
   });
   const greetedNames = rows.flatMap(
     (row, index) => cleanName(getGreetedName(row, rows[index + 1]) ?? '') ?? [],
@@ -88,8 +96,7 @@ export function findPrintedName(rows: ReceiptRow[], headerRows: ReceiptRow[]): P
   // A name is printed above the address. What follows the address is staff, opening hours or items.
   const addressIndex = headerRows.findIndex(isLocationRow);
   const topNames = names.filter(({ rowIndex }) => addressIndex < 0 || rowIndex < addressIndex);
-  // A logo that was misread, or a branch code, has digits among its letters.
-  const first = topNames.find(({ name }) => !/[A-Za-z][\d/][A-Za-z]|^\d+-/.test(name)) ?? topNames[0];
+  const first = topNames.find(({ name }) => !GARBLED_NAME.test(name)) ?? topNames[0];
   const fallbackName = greetedNames[0] ?? cleanName(domains[0]?.replace(/\d{5,}/g, '') ?? '');
   return confirmed ?? first ?? (fallbackName ? { name: fallbackName, rowIndex: null } : null);
 }

@@ -8,7 +8,7 @@ const NON_NAME_PARTS = [
   new RegExp(`[*(-]{0,3} ?(?:${FINAL_SALE.source})[ *)]{0,4}`, 'i'),
   // A tax flag and a quantity or item number before the name.
   /^(?:[A-Z] {1,2})?(?:\d{1,2} ?(?:[xX]|QTY)? {1,2}(?=[A-Za-z]{2}|\d{1,3}[A-Z%])(?!(?:PK|PACK|CT|OZ|LB|GAL|IN|INCH|FT|PC)\b))/,
-  /^[A-Z] {1,2}(?:\d{3,4} |(?=•))/,
+  /^(?:[A-Z] {1,2}(?:\d{3,4} |(?=•))|(?!19|20)\d{4} (?=.*[A-Z]{3})|[COQ]{1,3}(?=•))/,
   // A product code, with a flag attached to it.
   /(?:(?:UPC|SKU|ITEM) ?[:#]? ?)?(?:•[•\d-]{0,40}(?: ?\d{4}\b)?|\b\d{4}-\d{3}-\d{3})(?:[A-Z]{1,2}\b(?= {0,2}$))?/g,
   // Home Depot's tax marks, such as <A>.

@@ -25,10 +25,14 @@ const MAX_TITLE_ROW_COUNT = 3;
 
 const PRODUCT_CODE = /•|\b\d{4}-\d{3}-\d{3}\b/;
 const LEADING_CODE = /^(?:•|\d{4}-\d{3}-\d{3})[•\d-]* .*[A-Za-z]{2}/;
-const MODEL_NUMBER = /^(?=.*\d)\S{4,}$/;
+/** Best Buy prints an item number, a model number and the price, and the description below them. */
+const ITEM_AND_MODEL_NUMBER = /^•[•\d]{6} {1,2}(?=\S*\d)\S{4,} *$/;
 const UNIT_PRICE_PREFIX = /(?:[@/]|TARE ?=|\b(?:FOR|AT|X)) {0,2}$|^[\d.]{1,6} ?[LI1]B\b[^.]*$/i;
 const SENTENCE = / [a-z]+ [a-z]+[.!]$/;
+const PRICE_HEADINGS = / PRICE YOU PAY$/i;
 const HAS_AMOUNT = /\d\.\d\d/;
+
+const isDepartmentRow = (row: ReceiptRow) => isDepartmentLabel(row.label.replace(PRICE_HEADINGS, ''));
 
 function isNameRow(row: ReceiptRow | undefined): row is ReceiptRow {
   return (
@@ -39,7 +43,7 @@ function isNameRow(row: ReceiptRow | undefined): row is ReceiptRow {
     !COLUMN_HEADING.test(row.label) &&
     !TRANSACTION_ROW.test(row.upperText) &&
     !ITEM_ATTRIBUTE.test(row.upperText) &&
-    !isDepartmentLabel(row.label)
+    !isDepartmentRow(row)
   );
 }
 
@@ -67,7 +71,7 @@ export function listItemRows(rows: ReceiptRow[], startIndex: number, endIndex: n
     const row = rows[index]!;
     const { amount } = row;
     if (!amount) {
-      if (isDepartmentLabel(row.label) && index > 0) department = getName(index);
+      if (isDepartmentRow(row) && index > 0) department = getName(index).replace(PRICE_HEADINGS, '');
       if (items.length === 0 && TRANSACTION_ROW.test(row.upperText)) department = null;
       if (isNameRow(row) && index > 0) pendingIndexes.push(index);
       else if (
@@ -91,8 +95,7 @@ export function listItemRows(rows: ReceiptRow[], startIndex: number, endIndex: n
     const nameIndexes = selectNameIndexes(rows, pendingIndexes, row);
     const hasCode = PRODUCT_CODE.test(prefix);
     const ownName = cleanItemName(prefix);
-    // Best Buy prints an item number, a model number and the price, and the description below them.
-    const isModelNumber = hasCode && MODEL_NUMBER.test(ownName) && isNameRow(rows[index + 1]);
+    const isModelNumber = ITEM_AND_MODEL_NUMBER.test(prefix) && isNameRow(rows[index + 1]);
     if (hasNameWord(ownName) && !isModelNumber) {
       items.push({ ...item, name: ownName, isNamedInRow: true });
     } else if (nameIndexes[0] !== undefined && !isModelNumber) {

@@ -8,8 +8,8 @@ import { findReturnPeriods, namesProductCategory } from './returnPeriods';
 import { getSentence } from './sentences';
 import type { ParsedReturnTerm } from './types';
 
-/** A later last day is a misread year. */
-const MAX_MONTH_COUNT = 25;
+/** No till prints a last day further away than this: the year was misread. */
+const MAX_MONTH_COUNT = 13;
 /** "Purchases from A to B may be returned through C" spans this many rows at most. */
 const PERIOD_ROW_COUNT = 3;
 

@@ -16,6 +16,7 @@ export interface StoreEvidence {
 }
 
 const MAX_ALIAS_WORD_COUNT = 5;
+const ATTACHED_NUMBER = /(?<=[A-Z])\d{3,}$/;
 /** OCR reads a logo's symbol as a single character. */
 const NAME_PREFIX = /^(?:THE|WWW|YOUR|.)$/;
 
@@ -51,7 +52,9 @@ export function listHeaderEvidence(
   headerRows: ReceiptRow[],
   printedNameIndex: number,
 ): StoreEvidence[] {
-  const wordsByRow = headerRows.map((row) => splitWords(row.text.toUpperCase().replace(PHONE_NUMBER, '')));
+  const wordsByRow = headerRows.map((row) =>
+    splitWords(row.text.toUpperCase().replace(PHONE_NUMBER, '').replace(ATTACHED_NUMBER, ' $&')),
+  );
   const evidence: StoreEvidence[] = [];
   for (const [rowIndex, row] of headerRows.entries()) {
     const words = wordsByRow[rowIndex] ?? [];
@@ -71,9 +74,11 @@ export function listHeaderEvidence(
     if (isLocationRow(row) || LANDMARK.test(row.upperText) || rowIndex > printedNameIndex + 1) continue;
     if (rowIndex === printedNameIndex)
       evidence.push(...toEvidence('similarHeader', listMentions(index, row)));
-    const names = new Set(
-      [words, twoRowWords, words.slice(0, 1), words.slice(0, 2)].map((part) => part.join('')),
+    const nameWords = words.slice(
+      0,
+      words.findLastIndex((word) => word.length > 2 && !STORE_SUFFIX.test(word)) + 1,
     );
+    const names = new Set([words, twoRowWords, nameWords].map((part) => part.join('')));
     evidence.push(
       ...toEvidence(
         'similarHeader',

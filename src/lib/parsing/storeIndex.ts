@@ -2,7 +2,7 @@ import { distance } from 'fastest-levenshtein';
 
 import type { PolicyCatalog, Store } from '@/lib/policies/types';
 
-import { getConfusionKey } from './confusions';
+import { convertToLetters, getConfusionKey } from './confusions';
 import { AMBIGUOUS_STORE_IDS, OTHER_CHAIN_NAMES } from './vocabulary/stores';
 
 export interface StoreAlias {
@@ -67,7 +67,7 @@ export function findAliases(
   return aliases.filter((alias) => {
     const confusionLimit = Math.floor(alias.name.length / (alias.isDistinctive ? 3.5 : 6));
     return (
-      distance(alias.name, name.replace(/0/g, 'O').replace(/5/g, 'S')) <= confusionLimit ||
+      distance(alias.name, convertToLetters(name)) <= confusionLimit ||
       alias.name === name
     );
   });
@@ -82,7 +82,7 @@ export function findSimilarAliases(index: StoreIndex, name: string): StoreAlias[
     if (!alias.isDistinctive || Math.abs(alias.name.length - name.length) > editLimit) return false;
     return (
       distance(alias.confusionKey, key) <= editLimit &&
-      distance(alias.name, name) <= Math.max(editLimit, Math.floor(name.length / 3))
+      distance(alias.name, convertToLetters(name)) <= Math.max(editLimit, Math.floor(name.length / 3))
     );
   });
 }

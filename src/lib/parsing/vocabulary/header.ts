@@ -5,6 +5,10 @@ export const GREETING =
 /** Follows a greeting without being a name. */
 export const GREETING_FILLER = /^(?:US|OUR|WITH|AT|HERE|TODAY|LOCAL|PLEASE)\b/i;
 
+/** The second row of a logo, which completes the name in the first. */
+export const BUSINESS_TYPE =
+  /^(?:BAKERY|BISTRO|BOUTIQUE|CAFE|COMPANY|DELI|DINER|GRILLE?|HARDWARE|KITCHEN|MARKET|OUTFITTERS|STEAKHOUSE|SUPERMARKET)$/i;
+
 /** Starts with a house number, or names a suite. */
 export const STREET_ADDRESS =
   /^#?[A-Z]?\d[\dO-]{0,6} .{0,40}\b(?:ST|STREET|AVE?|AVENUE|RD|ROAD|B[L1]VD|BOULEVARD|DR|DRIVE|HWY|HIGHWAY|PKWY|PARKWAY|WAY|LN|LANE|PIKE|CT|PL|PLACE|PLAZA|BROADWAY|CIRCLE|SQ|SQUARE|ROUTE)\b|^#?[A-Z]?\d[\dO]{1,4} {1,2}[NSEW]\.? |^#?\d[\dO]{2,4} {1,2}[A-Z]|\b(?:SUITE|STE|P\.?O\.? BOX) #?\d/;

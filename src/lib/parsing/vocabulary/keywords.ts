@@ -16,11 +16,14 @@ export const EDIT_LIMITS: [keyword: string, editCount: number][] = [
   ['MASTERCARD', 2],
   ['DISCOUNT', 1],
   ['TOTAL', 1],
+  ['RETURN', 1],
+  ['EXPIRES', 1],
+  ['BALANCE', 1],
 ];
 
 /** Ordinary words that would otherwise be taken for a misread keyword. */
 export const ORDINARY_WORDS = new Set(
-  'TONAL TOTE TOTES TIDAL TITAL METAL HOTEL CORD CARE CORE SOLE SALT SAID SOLD DAIE DOLE DALE LAND LEND SAUTE DOTS STARE TOOTH VALVE VOLE'.split(
+  'TONAL VALANCE EMPIRES EXPIRED EXPIRE CORD CARE CORE SOLE SOLD SOLES DOLE DALE LAND LEND STARE STOOL VALVE MISTER'.split(
     ' ',
   ),
 );

@@ -47,7 +47,7 @@ export const OTHER_CHAIN_NAMES = `
   Jimmy John's, Jo-Ann, KFC, King Soopers, Kmart, Little Caesars, McDonald's, Neiman Marcus, Olive Garden,
   Outback Steakhouse, Panda Express, Panera Bread, Papa John's, Party City, Peet's Coffee, Pizza Hut, Popeyes, Ralphs, 
   Red Lobster, Red Robin, Rite Aid, Save Mart, Sears, Shake Shack, ShopRite, Smart & Final, Sprouts Farmers Market,
-  Starbucks, Stater Bros., Stop & Shop, Subway, Taco Bell, Texas Roadhouse, Total Wine & More, Toys R Us, Trader Joe's,
+  Speedway, Starbucks, Stater Bros., Stop & Shop, Subway, Taco Bell, Texas Roadhouse, Total Wine & More, Toys R Us, Trader Joe's,
   Vons, Waffle House, Wegmans, Wendy's, Whataburger, WinCo Foods, Winn-Dixie, Hallmark
 `
   .trim()
