@@ -26,6 +26,10 @@ const LABELLED_FORMS = [
   String.raw`^\W?(\d{4}) {1,2}(?=VISA|MASTER|AMEX|DISCOVER|DEBIT)`,
 ].map((source) => new RegExp(source, 'g'));
 
+/** Spares most rows the patterns above. */
+const CARD_HINT =
+  /[*X#+K•·.][ -]{0,2}[\dO][\dOIB]{3}(?!\d)|^[\d -]{15,23}$|VISA|CARD|AMEX|EXPRESS|DISCOVER|DEBIT|CREDIT|ACC|ENDING|\bMC/;
+
 function findDigits(text: string, patterns: RegExp[]): string | null {
   const match = patterns
     .flatMap((pattern) => [...text.matchAll(pattern)])
@@ -51,7 +55,7 @@ function scoreContext(rows: ReceiptRow[], index: number): number {
 }
 
 function readRow(rows: ReceiptRow[], text: string, index: number): { digits: string; score: number } | null {
-  if (!/\d{3}/.test(text) || STORED_VALUE_CARD.test(text)) return null;
+  if (!/\d{3}/.test(text) || !CARD_HINT.test(text) || STORED_VALUE_CARD.test(text)) return null;
   const isNamed = PAYMENT_CARD_NAME.test(text);
   if (!isNamed && NON_PAYMENT_CARD.test(text)) return null;
   const isLabelled = isNamed || CARD_LABEL.test(text);

@@ -24,8 +24,10 @@ const FULL_YEAR = String.raw`(?<year>20\d\d)(?=\d\d?:\d\d|\D|$)`;
 const MONTH_NAME = String.raw`(?<monthName>[A-Z0][A-Z0][A-Z]{1,7})\.?`;
 const DAY = String.raw`(?<day>[0-3]?\d)(?:ST|ND|RD|TH)?`;
 
-/** Of two forms that overlap in a row, the earlier one counts. */
-const DATE_FORMS = [
+const compileForms = (sources: string[]) => sources.map((source) => new RegExp(source, 'g'));
+
+// Of two forms that overlap in a row, the earlier one counts.
+const NUMERIC_FORMS = compileForms([
   String.raw`(?<![\d/.-])(?<year>20\d\d)(?<mark>[/.-])(?<month>\d\d?)\k<mark>(?<day>\d\d?)(?=\d\d:\d\d|[^\d-]|$)`,
   String.raw`(?<![\d/])(?<month>\d\d?) ?/ ?(?<day>\d\d?) ?/ ?${YEAR}`,
   String.raw`(?<!\d|\d[.-])(?<month>\d\d?)(?<mark>[.-])(?<day>\d\d?)\k<mark>${YEAR}(?![.-]\d{3})`,
@@ -36,13 +38,15 @@ const DATE_FORMS = [
   String.raw`(?<![\d/])(?<month>[01]?\d)/(?<day>[0-3]\d)[71.,]${YEAR}`,
   // Slashes lost or both misread: trusted only before a time.
   String.raw`(?<![\d/#])(?<month>[01]\d)[71/ ]?(?<day>[0-3]\d)[71/ ]?(?<year>20[0-3]\d|[0-3]\d)(?= {1,2}[0-2]?\d:[0-5]\d)`,
+  String.raw`(?<![\d/.$])(?<month>[01]?\d)/(?<day>[0-3]?\d)(?![\d/A-Z"]|\.\d)`,
+]);
+const NAMED_FORMS = compileForms([
   String.raw`(?<![A-Z])${MONTH_NAME}[ -]{0,2}${DAY}(?:[,.] {0,2}|[ \n-]{1,2}|,\n|(?=20))${FULL_YEAR}`,
   String.raw`(?<![A-Z])${MONTH_NAME} {1,2}${DAY}(?= \d\d:\d\d(?::\d\d)?(?: [A-Z]{2,3})? (?<year>20\d\d))`,
   String.raw`(?<![A-Z])${MONTH_NAME} ?${DAY}(?: ?' ?|, ?|[/-])(?<year>\d\d)(?![\d:.])`,
   String.raw`(?<![\d.:/])${DAY}[ /-]?${MONTH_NAME}(?:,? (?=20\d\d)|[/'-]| ')?${YEAR}(?![:.]\d)`,
   String.raw`(?<![A-Z])${MONTH_NAME} {1,2}${DAY}(?![\dA-Z]|[.:/]\d)`,
-  String.raw`(?<![\d/.$])(?<month>[01]?\d)/(?<day>[0-3]?\d)(?![\d/A-Z"]|\.\d)`,
-].map((source) => new RegExp(source, 'g'));
+]);
 
 const MONTH_BY_NAME = new Map(
   MONTH_NAMES.flatMap((name, index) =>
@@ -52,8 +56,14 @@ const MONTH_BY_NAME = new Map(
 
 /** Letters in a numeric date, as in O1/l5/27. */
 const MISREAD_NUMERIC_DATE = /(?<![A-Z])[\dOILSB]{1,2}\/[\dOILSB]{1,2}\/(?:2[0O][\dOILSB]{2}|[\dOILSB]{2})/g;
-const DATE_HINT =
-  /\d ?[/.-] ?\d\d?[/.,7 -]|\d\/ ?\d|\d:\d\d|(?:JAN|FEB|[MHN]A[RYV]|APR|JU[NLH]|AU[G6]|SEP|[O0]CT|[NMH][O0][VU]|DEC)/;
+// Cheap tests that spare most rows the forms.
+const NUMERIC_HINT = /\d[.-]\d\d?[.-]\d\d|[\dOILSB] ?\/ ?[\dOILSB]|\d {1,2}\d\d?:\d\d/;
+const NAMED_HINT =
+  /(?:JA[NHM]|FE[B8]|[MHN]A[RYV]|APR|JU[NLHM]|AU[G6]|[S5]EP|[O0]C[TI]|[NMH][O0][VU]|DEC)[A-Z]{0,6}[ ./'-]{0,3}\d/;
+
+function selectForms(text: string): RegExp[] {
+  return [...(NUMERIC_HINT.test(text) ? NUMERIC_FORMS : []), ...(NAMED_HINT.test(text) ? NAMED_FORMS : [])];
+}
 
 function parseMonthName(name: string, hasYear: boolean): number | undefined {
   // Without a year to confirm it, a word that resembles a month is more likely another word.
@@ -65,10 +75,12 @@ function parseMonthName(name: string, hasYear: boolean): number | undefined {
 }
 
 function findRowMentions(rowText: string, nextText: string, rowIndex: number, offset: number): DateMention[] {
+  const forms = selectForms(rowText);
+  if (forms.length === 0) return [];
   // A year can wrap onto the next row.
   const text = `${rowText.replace(MISREAD_NUMERIC_DATE, (date) => convertToDigits(date.replace(/L/g, 'l')))}\n${nextText.slice(0, 5)}`;
   const mentions: DateMention[] = [];
-  for (const form of DATE_FORMS) {
+  for (const form of forms) {
     form.lastIndex = 0;
     for (let match = form.exec(text); match && match.index < rowText.length; match = form.exec(text)) {
       const { year, month, monthName, day } = match.groups ?? {};
@@ -100,9 +112,7 @@ export function findDateMentions(rows: ReceiptRow[]): DateMention[] {
   return rows.flatMap(({ upperText }, index) => {
     const rowOffset = offset;
     offset += upperText.length + 1;
-    return DATE_HINT.test(upperText)
-      ? findRowMentions(upperText, rows[index + 1]?.upperText ?? '', index, rowOffset)
-      : [];
+    return findRowMentions(upperText, rows[index + 1]?.upperText ?? '', index, rowOffset);
   });
 }
 

@@ -2,7 +2,7 @@ import { MAX_NAME_LENGTH } from '@/lib/receipts/limits';
 
 import { convertToLetters } from './confusions';
 import type { ReceiptRow } from './receiptRows';
-import { splitWords } from './storeIndex';
+import { getNameKey } from './storeIndex';
 import {
   BUSINESS_TYPE,
   CITY,
@@ -30,21 +30,22 @@ export function isLocationRow({ upperText }: ReceiptRow): boolean {
 export function getGreetedName(row: ReceiptRow, nextRow: ReceiptRow | undefined): string | null {
   const greeting = GREETING.exec(row.upperText);
   if (!greeting) return null;
-  const isAligned = row.upperText.length === row.maskedText.length;
-  const rest = (isAligned ? row.maskedText : row.upperText.replace(/\d/g, ' ')).slice(
-    greeting.index + greeting[0].length,
-  );
+
+  // Restoring a keyword can change the length of the greeting, so the name is located from the end of the row.
+  const restLength = row.upperText.length - greeting.index - greeting[0].length;
+  const rest = restLength > 0 ? row.maskedText.slice(-restLength) : '';
   const name = rest === '' && /(?:TO|AT) ?$/.test(greeting[0]) ? (nextRow?.maskedText ?? '') : rest;
   return /[A-Za-z]/.test(name) && !GREETING_FILLER.test(name) ? name.replace(/[!,].*$|\.$/, '') : null;
 }
 
 export function listDomains(row: ReceiptRow): string[] {
   return /\. ?(?:C[O0]|NET)/.test(row.upperText)
-    ? [...row.upperText.matchAll(DOMAIN)].map((match) => match[1] ?? '')
+    ? [...row.maskedText.toUpperCase().matchAll(DOMAIN)].map((match) => match[1] ?? '')
     : [];
 }
 
 function cleanName(text: string): string | null {
+  if (text === '') return null;
   const name = text
     .replace(STORE_NUMBER, '')
     .replace(EDGE_MARKS, '')
@@ -56,47 +57,54 @@ function cleanName(text: string): string | null {
   return isReadable ? name.slice(0, MAX_NAME_LENGTH) : null;
 }
 
-export interface PrintedName {
+export interface HeaderName {
   name: string;
-  /** Null if the name comes from a greeting or a domain below the header. */
-  rowIndex: number | null;
+  rowIndex: number;
 }
 
-/** The name of a store that the app does not know. `headerRows` are the first of `rows`. */
-export function findPrintedName(rows: ReceiptRow[], headerRows: ReceiptRow[]): PrintedName | null {
-  const names = headerRows.flatMap((row, rowIndex) => {
-    const greetedName = getGreetedName(row, headerRows[rowIndex + 1]);
-    const isName =
-      !row.amount &&
-      !isLocationRow(row) &&
-      !HEADER_BOILERPLATE.test(row.upperText) &&
-      !isDepartmentLabel(row.label);
-    const name = cleanName(greetedName ?? (isName ? row.maskedText : ''));
-    if (name === null) return [];
-    const nextText = headerRows[rowIndex + 1]?.maskedText ?? '';
-    return {
-      name: BUSINESS_TYPE.test(nextText) ? `${name} ${nextText}`.slice(0, MAX_NAME_LENGTH) : name,
-      rowIndex,
-    };
-  });
-  const greetedNames = rows.flatMap(
-    (row, index) => cleanName(getGreetedName(row, rows[index + 1]) ?? '') ?? [],
-  );
-  const domains = rows.flatMap(listDomains).filter((domain) => !THIRD_PARTY_DOMAIN.test(domain));
+function readName(row: ReceiptRow, nextRow: ReceiptRow | undefined): string | null {
+  const greetedName = getGreetedName(row, nextRow);
+  if (greetedName) return cleanName(greetedName);
+  if (
+    row.amount ||
+    HEADER_BOILERPLATE.test(row.upperText) ||
+    isLocationRow(row) ||
+    isDepartmentLabel(row.label)
+  )
+    return null;
+  const name = cleanName(row.maskedText);
+  return name && nextRow && BUSINESS_TYPE.test(nextRow.maskedText)
+    ? cleanName(`${name} ${nextRow.maskedText}`)
+    : name;
+}
 
-  const getKey = (name: string) => splitWords(name.toUpperCase()).join('');
-  const confirmingKeys = [...greetedNames, ...domains].map(getKey);
-  const confirmed = names.find(({ name }) => {
-    const key = getKey(name);
-    return (
-      key.length > 3 &&
-      confirmingKeys.some((other) => other.length > 3 && (other.startsWith(key) || key.startsWith(other)))
-    );
+function listHeaderNames(headerRows: ReceiptRow[]): HeaderName[] {
+  return headerRows.flatMap((row, rowIndex) => {
+    const name = readName(row, headerRows[rowIndex + 1]);
+    return name === null ? [] : { name, rowIndex };
   });
-  // A name is printed above the address. What follows the address is staff, opening hours or items.
+}
+
+/** The first row that reads as a name. What follows the address is staff, opening hours or items. */
+export function findTopName(headerRows: ReceiptRow[]): HeaderName | null {
   const addressIndex = headerRows.findIndex(isLocationRow);
-  const topNames = names.filter(({ rowIndex }) => addressIndex < 0 || rowIndex < addressIndex);
-  const first = topNames.find(({ name }) => !GARBLED_NAME.test(name)) ?? topNames[0];
-  const fallbackName = greetedNames[0] ?? cleanName(domains[0]?.replace(/\d{5,}/g, '') ?? '');
-  return confirmed ?? first ?? (fallbackName ? { name: fallbackName, rowIndex: null } : null);
+  const names = listHeaderNames(addressIndex < 0 ? headerRows : headerRows.slice(0, addressIndex));
+  return names.find(({ name }) => !GARBLED_NAME.test(name)) ?? names[0] ?? null;
+}
+
+/**
+ * The name of a store that the app does not know: the header row that a greeting or a domain repeats, or else the top
+ * name, the greeted name or the domain. `textRows` are the rows outside the items.
+ */
+export function findPrintedName(textRows: ReceiptRow[], headerRows: ReceiptRow[]): string | null {
+  const greetedNames = textRows.flatMap(
+    (row, index) => cleanName(getGreetedName(row, textRows[index + 1]) ?? '') ?? [],
+  );
+  const domains = textRows.flatMap(listDomains).filter((domain) => !THIRD_PARTY_DOMAIN.test(domain));
+  const repeatedKeys = [...greetedNames, ...domains].map(getNameKey).filter((key) => key.length > 3);
+  const repeated = listHeaderNames(headerRows).find(({ name }) => {
+    const key = getNameKey(name);
+    return key.length > 3 && repeatedKeys.some((other) => other.startsWith(key) || key.startsWith(other));
+  });
+  return (repeated ?? findTopName(headerRows))?.name ?? greetedNames[0] ?? cleanName(domains[0] ?? '');
 }

@@ -1,12 +1,13 @@
 import type { PolicyCatalog, Store } from '@/lib/policies/types';
 
-import { findPrintedName } from './header';
+import { findPrintedName, findTopName } from './header';
 import type { LocatedItem } from './items';
 import type { ReceiptRow } from './receiptRows';
 import {
   type EvidenceKind,
+  findHeaderStores,
   listBodyEvidence,
-  listHeaderEvidence,
+  listLogoEvidence,
   listSignatureEvidence,
   type StoreEvidence,
 } from './storeEvidence';
@@ -14,10 +15,9 @@ import { getStoreIndex, resemblesStore } from './storeIndex';
 
 /** Each kind counts once per store. */
 const EVIDENCE_WEIGHTS: Record<EvidenceKind, number> = {
-  header: 12,
   greeting: 8,
   signature: 6,
-  similarHeader: 5,
+  logo: 5,
   domain: 3,
   brandDomain: 2,
   mention: 2,
@@ -39,36 +39,42 @@ function rankStores(evidence: StoreEvidence[]): { stores: Store[]; score: number
   return { stores: scored.filter((entry) => entry.score === score).map((entry) => entry.store), score };
 }
 
-export function findMerchant(
-  rows: ReceiptRow[],
-  items: LocatedItem[],
-  catalog: PolicyCatalog,
-): { merchant: string | null; policyIds: string[] } {
+interface Merchant {
+  merchant: string | null;
+  policyIds: string[];
+}
+
+/** With several `stores`, the user picks one, and `printedName` is shown until then. */
+function createMerchant(catalog: PolicyCatalog, stores: Store[], printedName: string | null): Merchant {
+  const storeName = stores[0]?.storeName ?? null;
+  return {
+    merchant: stores.length === 1 ? storeName : (printedName ?? storeName),
+    policyIds: catalog.policies.filter((policy) => stores.includes(policy)).map((policy) => policy.id),
+  };
+}
+
+export function findMerchant(rows: ReceiptRow[], items: LocatedItem[], catalog: PolicyCatalog): Merchant {
   const index = getStoreIndex(catalog);
   const [itemStart, itemEnd] = [items[0]?.startIndex ?? rows.length, items.at(-1)?.endIndex ?? rows.length];
   const headerRows = rows.slice(0, Math.min(itemStart, MAX_HEADER_ROW_COUNT));
+  const topName = findTopName(headerRows);
+  const topNameIndex = topName?.rowIndex ?? headerRows.length;
+  const headerStores = findHeaderStores(index, headerRows, topNameIndex);
+  if (headerStores.length > 0) return createMerchant(catalog, headerStores, topName?.name ?? null);
+
   const textRows = [...rows.slice(0, itemStart), ...rows.slice(itemEnd)];
   const itemRowIndexes = new Set(items.flatMap((item) => [item.startIndex, item.priceIndex]));
-  const printedName = findPrintedName(textRows, headerRows);
-  const printedNameIndex = printedName?.rowIndex ?? null;
-
   const { stores, score } = rankStores([
-    ...listHeaderEvidence(index, headerRows, printedNameIndex ?? headerRows.length),
+    ...listLogoEvidence(index, headerRows, topNameIndex),
     ...listBodyEvidence(index, textRows),
     ...listSignatureEvidence(
       index,
       rows.filter((_, rowIndex) => !itemRowIndexes.has(rowIndex)),
     ),
   ]);
-  const [store] = stores;
-  const isContradicted =
-    printedName && printedNameIndex !== null && store && !resemblesStore(index, printedName.name, store);
-  if (!store || (score < DECISIVE_SCORE && isContradicted)) {
-    return { merchant: printedName?.name ?? null, policyIds: [] };
-  }
-  const policyIds = catalog.policies.filter((policy) => stores.includes(policy)).map((policy) => policy.id);
-  return {
-    merchant: stores.length > 1 ? (printedName?.name ?? store.storeName) : store.storeName,
-    policyIds,
-  };
+  const credibleStores = stores.filter(
+    (store) => score >= DECISIVE_SCORE || !topName || resemblesStore(index, topName.name, store),
+  );
+  const printedName = credibleStores.length === 1 ? null : findPrintedName(textRows, headerRows);
+  return createMerchant(catalog, credibleStores, printedName);
 }

@@ -1,4 +1,4 @@
-import { addCalendarMonths, type CalendarDate } from '@/lib/deadlines/calendarDate';
+import { type CalendarDate, countDaysBetween } from '@/lib/deadlines/calendarDate';
 
 import { resolveMention } from './dateMentions';
 import type { ClassifiedDate } from './dateRoles';
@@ -9,7 +9,7 @@ import { getSentence } from './sentences';
 import type { ParsedReturnTerm } from './types';
 
 /** No till prints a last day further away than this: the year was misread. */
-const MAX_MONTH_COUNT = 13;
+const MAX_DAY_COUNT = 400;
 /** "Purchases from A to B may be returned through C" spans this many rows at most. */
 const PERIOD_ROW_COUNT = 3;
 
@@ -42,7 +42,7 @@ function findDateTerms(
     const date = mention.role === 'returnBy' ? resolveMention(mention, purchaseDate) : null;
     if (date === null) return [];
     if (purchaseDate !== null) {
-      const isPlausible = date >= purchaseDate && date <= addCalendarMonths(purchaseDate, MAX_MONTH_COUNT);
+      const isPlausible = date >= purchaseDate && countDaysBetween(purchaseDate, date) <= MAX_DAY_COUNT;
       if (!isPlausible || isForOtherPeriod(dates, index, purchaseDate)) return [];
     }
     return { date, mention };

@@ -1,4 +1,9 @@
-import { addCalendarDays, addCalendarMonths, type CalendarDate } from '@/lib/deadlines/calendarDate';
+import {
+  addCalendarDays,
+  addCalendarMonths,
+  type CalendarDate,
+  countDaysBetween,
+} from '@/lib/deadlines/calendarDate';
 
 import { listBarcodeDates, matchDamagedDates } from './barcodeDates';
 import { resolveMention } from './dateMentions';
@@ -9,7 +14,7 @@ const ROLE_WEIGHTS: Partial<Record<DateRole, number>> = { purchase: 8, timestamp
 const BARCODE_WEIGHT = 3;
 const MAX_CANDIDATE_COUNT = 4;
 /** Of two readings, one that is older than this is taken to be misread. */
-const PLAUSIBLE_MONTH_COUNT = 24;
+const PLAUSIBLE_DAY_COUNT = 730;
 
 interface PurchaseDateReading {
   purchaseDate: CalendarDate | null;
@@ -29,10 +34,12 @@ function scoreDates(dates: ClassifiedDate[]): Map<CalendarDate, number> {
 function selectDate(scores: Map<CalendarDate, number>, today: CalendarDate): CalendarDate | null {
   const bestScore = Math.max(...scores.values());
   // The phone's date can be a day behind the store's.
-  const latestDate = addCalendarDays(today, 1);
-  const leaders = [...scores.keys()].filter((date) => scores.get(date) === bestScore && date <= latestDate);
-  const earliestDate = addCalendarMonths(today, -PLAUSIBLE_MONTH_COUNT);
-  const plausible = leaders.length > 1 ? leaders.filter((date) => date >= earliestDate) : leaders;
+  const leaders = [...scores.keys()].filter(
+    (date) => scores.get(date) === bestScore && countDaysBetween(date, today) >= -1,
+  );
+  const plausible = leaders.filter(
+    (date) => leaders.length === 1 || countDaysBetween(date, today) <= PLAUSIBLE_DAY_COUNT,
+  );
   return plausible.length === 1 ? (plausible[0] ?? null) : null;
 }
 

@@ -26,7 +26,7 @@ const LABEL_WORD = /\b[A-Z]{2,}(?=\d?\b)/g;
 const CODE = /[\d•]{8}/;
 const LEADING_CODE = /^[\d•]{8,14} {1,2}[A-Z]/;
 /** A last cell without digits after a labelled amount. */
-const STRAY_CELL = /^(.{0,60}[A-Za-z]{3}.{0,60}\.\d\d) {2}[^\d/]{1,24}$/;
+const STRAY_CELL = /(?<=\.\d\d) {2}[^\d/-]{4,24}$/;
 const LEADING_AMOUNT = /^\$?\d+\.\d\d(?= +TOTAL PURCHASE)/;
 /** "20% off" at the start of a row or directly before its amount. Elsewhere it can be part of an item's name. */
 const PERCENT_OFF = /^\W{0,2}[\d.]{1,6}%? ?[O0]FF\b|[\d%] ?[O0]FF \$?\d+\.\d\d$/;
@@ -56,26 +56,33 @@ function classifyLabel(label: string): RowKind {
   return ROW_KIND_PATTERNS.find(([, pattern]) => pattern.test(label))?.[0] ?? 'other';
 }
 
-function classifyPricedRow(upperText: string, labelText: string, amount: Amount): RowKind {
-  const kind = classifyLabel(getLabel(labelText));
+/** `kind` is what the label alone suggests. */
+function classifyPricedRow(kind: RowKind, upperText: string, labelText: string, amount: Amount): RowKind {
   if (kind === 'discount' || kind === 'itemDetail') return kind;
   if (PERCENT_OFF.test(upperText)) return 'discount';
   // CREDIT CARD HOLDER with a product code is an item.
   if (LEADING_CODE.test(labelText) || (amount.hasFlag && CODE.test(labelText))) return 'other';
-  if (kind !== 'other' || CODE.test(labelText)) return kind;
+  if (kind !== 'other' || CODE.test(labelText) || !/TOTAL|BALANCE/.test(labelText)) return kind;
   // Text beside the receipt, or on its back, can share a row with a sum's label.
   const lastCellKind = classifyLabel(getLabel(labelText.trim().split(CELL_SEPARATOR).at(-1) ?? ''));
-  return lastCellKind === 'total' && /TOTAL|BALANCE/.test(labelText) ? 'total' : 'other';
+  return lastCellKind === 'total' ? 'total' : 'other';
 }
 
 function createRow(text: string, maskedText: string): ReceiptRow {
   const upperText = restoreKeywords(text);
-  const leadingAmount = findTrailingAmount(LEADING_AMOUNT.exec(upperText)?.[0] ?? '');
-  const amount =
-    leadingAmount ?? findTrailingAmount(text) ?? findTrailingAmount(STRAY_CELL.exec(text)?.[1] ?? '');
-  const labelText = amount && !leadingAmount ? restoreKeywords(text.slice(0, amount.startIndex)) : upperText;
+  const leadingText = LEADING_AMOUNT.exec(upperText)?.[0];
+  const amount = findTrailingAmount(
+    leadingText ?? (/^[\d$]/.test(text) ? text : text.replace(STRAY_CELL, '')),
+  );
+  const labelEnd = amount && !leadingText ? amount.startIndex : text.length;
+  const labelText =
+    upperText.length === text.length
+      ? upperText.slice(0, labelEnd)
+      : restoreKeywords(text.slice(0, labelEnd));
   const label = getLabel(labelText);
-  const kind = amount ? classifyPricedRow(upperText, labelText, amount) : classifyLabel(label);
+  const kind = amount
+    ? classifyPricedRow(classifyLabel(label), upperText, labelText, amount)
+    : classifyLabel(label);
   return { text, maskedText, upperText, label, amount, kind };
 }
 

@@ -14,17 +14,19 @@ export const NEIGHBOR_COUNT = 12;
 /** A box that is steeper than this is a stamp or text on the back of the paper. */
 const MAX_SLOPE = 0.5;
 
-const CORRECTION_STEP = 0.012;
-const CORRECTIONS = Array.from({ length: 21 }, (_, index) => (index - 10) * CORRECTION_STEP);
+const MAX_CORRECTION = 0.12;
+const CORRECTIONS = Array.from({ length: 21 }, (_, index) => (index / 10 - 1) * MAX_CORRECTION);
 /** A pair that is offset by this many text heights no longer counts as aligned. */
 const ALIGNMENT_TOLERANCE = 0.45;
 /** In aligned pairs: the cost per box of a correction of 1, and the cost of changing the correction by one step. */
 const CORRECTION_COST = 1.5;
 const STEP_COST = 0.25;
+const PRIOR_SCORES = CORRECTIONS.map((correction) => -CORRECTION_COST * Math.abs(correction));
 
 /** Paper curls, so the slope is averaged over the boxes around `index`, long ones counting most. */
 function measureSlope(boxes: TextBox[], box: TextBox, index: number): number {
-  let [slopeSum, weightSum] = [0, 0];
+  let slopeSum = 0;
+  let weightSum = 0;
   for (const other of boxes.slice(Math.max(0, index - NEIGHBOR_COUNT), index + NEIGHBOR_COUNT)) {
     if (Math.abs(other.slope) > MAX_SLOPE) continue;
     const distance = (other.centerY - box.centerY) / (3 * box.height);
@@ -35,12 +37,13 @@ function measureSlope(boxes: TextBox[], box: TextBox, index: number): number {
   return weightSum > 0 ? slopeSum / weightSum : 0;
 }
 
-/** For each box and each of `CORRECTIONS`, how well the box's pairs line up under the corrected slope. */
+/** For each box and each correction, how well the box's pairs line up under the corrected slope. */
 function scoreCorrections(slopes: number[], pairs: BoxPair[]): number[][] {
-  const scores = slopes.map(() => CORRECTIONS.map((correction) => -CORRECTION_COST * Math.abs(correction)));
+  const scores = slopes.map(() => [...PRIOR_SCORES]);
   for (const { first, dx, dy } of pairs) {
     const boxScores = scores[first]!;
     const offset = dy - slopes[first]! * dx;
+    if (Math.abs(offset) > ALIGNMENT_TOLERANCE + MAX_CORRECTION * Math.abs(dx)) continue;
     for (let index = 0; index < CORRECTIONS.length; index++) {
       const error = (offset - CORRECTIONS[index]! * dx) / ALIGNMENT_TOLERANCE;
       if (error * error < 1) boxScores[index]! += 1 - error * error;
@@ -51,9 +54,10 @@ function scoreCorrections(slopes: number[], pairs: BoxPair[]): number[][] {
 
 /** The index of the best of `totals` at or beside `index`, given the cost of a step. */
 function selectPredecessor(totals: number[], index: number): number {
-  const [below, above] = [totals[index - 1] ?? -Infinity, totals[index + 1] ?? -Infinity];
-  if (Math.max(below, above) - STEP_COST <= totals[index]!) return index;
-  return below > above ? index - 1 : index + 1;
+  const below = Math.max(index - 1, 0);
+  const above = Math.min(index + 1, totals.length - 1);
+  const neighbor = totals[below]! > totals[above]! ? below : above;
+  return totals[neighbor]! - STEP_COST > totals[index]! ? neighbor : index;
 }
 
 /**

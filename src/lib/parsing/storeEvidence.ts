@@ -4,11 +4,10 @@ import { getConfusionKey } from './confusions';
 import { getGreetedName, isLocationRow, listDomains } from './header';
 import type { ReceiptRow } from './receiptRows';
 import { findAliases, findSimilarAliases, splitWords, type StoreAlias, type StoreIndex } from './storeIndex';
-import { LANDMARK, PHONE_NUMBER, THIRD_PARTY_ROW } from './vocabulary/header';
+import { CITY, LANDMARK, PHONE_NUMBER, THIRD_PARTY_ROW } from './vocabulary/header';
 import { STORE_SIGNATURES, STORE_SUFFIX } from './vocabulary/stores';
 
-export type EvidenceKind =
-  'header' | 'greeting' | 'signature' | 'similarHeader' | 'domain' | 'brandDomain' | 'mention';
+export type EvidenceKind = 'greeting' | 'signature' | 'logo' | 'domain' | 'brandDomain' | 'mention';
 
 export interface StoreEvidence {
   kind: EvidenceKind;
@@ -46,47 +45,49 @@ function matchName(index: StoreIndex, words: string[]): StoreAlias[] {
   );
 }
 
-/** `printedNameIndex` is the first row that reads as a name. An ambiguous name below it is a brand or a city. */
-export function listHeaderEvidence(
+function splitHeaderWords(row: ReceiptRow | undefined): string[] {
+  if (!row || row.amount || THIRD_PARTY_ROW.test(row.upperText)) return [];
+  return splitWords(row.text.toUpperCase().replace(PHONE_NUMBER, '').replace(ATTACHED_NUMBER, ' $&'));
+}
+
+/** The stores that the first header row to name any names. An ambiguous name below the top name is a brand or a city. */
+export function findHeaderStores(index: StoreIndex, headerRows: ReceiptRow[], topNameIndex: number): Store[] {
+  for (const [rowIndex, row] of headerRows.entries()) {
+    const [words, nextWords] = [splitHeaderWords(row), splitHeaderWords(headerRows[rowIndex + 1])];
+    // A logo often takes two rows.
+    const twoRowMatch = matchLeadingAliases(index, [...words, ...nextWords]);
+    const isTwoRows = words.length > 0 && twoRowMatch.rest.length < nextWords.length;
+    const isPlace = LANDMARK.test(row.upperText) && twoRowMatch.rest.length === nextWords.length + 1;
+    const isTop = rowIndex <= topNameIndex && !CITY.test(row.upperText);
+    const aliases = (isTwoRows ? twoRowMatch.aliases : matchName(index, words)).filter(
+      (alias) => !isPlace && (alias.isDistinctive || isTop),
+    );
+    if (aliases.length > 0) return [...new Set(aliases.map((alias) => alias.store))];
+  }
+  return [];
+}
+
+/** Stores whose name is a damaged reading of the rows around the top name, or a part of that name. */
+export function listLogoEvidence(
   index: StoreIndex,
   headerRows: ReceiptRow[],
-  printedNameIndex: number,
+  topNameIndex: number,
 ): StoreEvidence[] {
-  const wordsByRow = headerRows.map((row) =>
-    splitWords(row.text.toUpperCase().replace(PHONE_NUMBER, '').replace(ATTACHED_NUMBER, ' $&')),
-  );
-  const evidence: StoreEvidence[] = [];
-  for (const [rowIndex, row] of headerRows.entries()) {
-    const words = wordsByRow[rowIndex] ?? [];
-    if (row.amount || THIRD_PARTY_ROW.test(row.upperText)) continue;
-    // A logo often takes two rows.
-    const twoRowWords = [...words, ...(wordsByRow[rowIndex + 1] ?? [])];
-    const twoRowMatch = matchLeadingAliases(index, twoRowWords);
-    const isTwoRows =
-      twoRowMatch.rest.length < twoRowWords.length - words.length && twoRowMatch.aliases.length > 0;
-    const isPlace = LANDMARK.test(row.upperText) && matchLeadingAliases(index, words).rest.length === 1;
-    const aliases = (isTwoRows ? twoRowMatch.aliases : matchName(index, words)).filter(
-      (alias) =>
-        !isPlace &&
-        (alias.isDistinctive || (rowIndex <= printedNameIndex && !/, ?[A-Z]{2}\b/.test(row.upperText))),
-    );
-    if (aliases.length > 0) return [...evidence, ...toEvidence('header', aliases)];
-    if (isLocationRow(row) || LANDMARK.test(row.upperText) || rowIndex > printedNameIndex + 1) continue;
-    if (rowIndex === printedNameIndex)
-      evidence.push(...toEvidence('similarHeader', listMentions(index, row)));
-    const nameWords = words.slice(
-      0,
-      words.findLastIndex((word) => word.length > 2 && !STORE_SUFFIX.test(word)) + 1,
-    );
-    const names = new Set([words, twoRowWords, nameWords].map((part) => part.join('')));
-    evidence.push(
-      ...toEvidence(
-        'similarHeader',
-        [...names].flatMap((name) => findSimilarAliases(index, name)),
-      ),
-    );
-  }
-  return evidence;
+  return headerRows.slice(0, topNameIndex + 2).flatMap((row, rowIndex) => {
+    const words = splitHeaderWords(row);
+    if (words.length === 0 || isLocationRow(row) || LANDMARK.test(row.upperText)) return [];
+    const nameLength = words.findLastIndex((word) => word.length > 2 && !STORE_SUFFIX.test(word)) + 1;
+    const readings = [
+      words,
+      words.slice(0, nameLength),
+      [...words, ...splitHeaderWords(headerRows[rowIndex + 1])],
+    ];
+    const names = new Set(readings.map((reading) => reading.join('')));
+    return toEvidence('logo', [
+      ...[...names].flatMap((name) => findSimilarAliases(index, name)),
+      ...(rowIndex === topNameIndex ? listMentions(index, row) : []),
+    ]);
+  });
 }
 
 function listDomainEvidence(index: StoreIndex, domain: string): StoreEvidence[] {

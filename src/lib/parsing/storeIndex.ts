@@ -32,6 +32,11 @@ export function splitWords(text: string): string[] {
   return (text.replace(/'/g, '').match(/[A-Z\d]+/g) ?? []).filter((word) => word !== 'AND');
 }
 
+/** Equal for two spellings of a name that differ in case, punctuation or confused characters. */
+export function getNameKey(name: string): string {
+  return getConfusionKey(splitWords(name.toUpperCase()).join(''));
+}
+
 function createAlias(store: Store, alias: string): StoreAlias {
   const name = splitWords(alias.toUpperCase()).join('');
   const minLength = AMBIGUOUS_STORE_IDS.has(store.id) ? FULL_NAME_LENGTH : MIN_DISTINCTIVE_LENGTH;
@@ -66,10 +71,7 @@ export function findAliases(
   const aliases = index.aliasesByKey.get(confusionKey) ?? [];
   return aliases.filter((alias) => {
     const confusionLimit = Math.floor(alias.name.length / (alias.isDistinctive ? 3.5 : 6));
-    return (
-      distance(alias.name, convertToLetters(name)) <= confusionLimit ||
-      alias.name === name
-    );
+    return distance(alias.name, convertToLetters(name)) <= confusionLimit || alias.name === name;
   });
 }
 
@@ -89,7 +91,7 @@ export function findSimilarAliases(index: StoreIndex, name: string): StoreAlias[
 
 /** Whether `printedName` may be the store's logo misread, a fragment of it, or its name with a branch. */
 export function resemblesStore(index: StoreIndex, printedName: string, store: Store): boolean {
-  const key = getConfusionKey(splitWords(printedName.toUpperCase()).join(''));
+  const key = getNameKey(printedName);
   return index.aliases.some(
     ({ store: owner, confusionKey }) =>
       owner === store &&

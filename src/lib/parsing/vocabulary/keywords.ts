@@ -10,20 +10,23 @@ export const KEYWORDS = `
   .trim()
   .split(/\s+/);
 
-/** Keywords that no ordinary word resembles, with the number of arbitrary edits that each tolerates. */
-export const EDIT_LIMITS: [keyword: string, editCount: number][] = [
-  ['SUBTOTAL', 2],
-  ['MASTERCARD', 2],
-  ['DISCOUNT', 1],
-  ['TOTAL', 1],
-  ['RETURN', 1],
-  ['EXPIRES', 1],
-  ['BALANCE', 1],
+/**
+ * Keywords that few ordinary words resemble, with the number of arbitrary edits that each tolerates. A misreading
+ * still contains `fragment`, which spares other words the edit distance.
+ */
+export const EDIT_TOLERANT_KEYWORDS = [
+  { keyword: 'SUBTOTAL', editLimit: 2, fragment: /^[S5]U|U[B8]|[TI][O0][TI]/ },
+  { keyword: 'MASTERCARD', editLimit: 2, fragment: /AST|CARD/ },
+  { keyword: 'DISCOUNT', editLimit: 1, fragment: /^D[I1]S|UN[TI]$/ },
+  { keyword: 'TOTAL', editLimit: 1, fragment: /^[TI][O0]|A[LI1]$/ },
+  { keyword: 'RETURN', editLimit: 1, fragment: /^RE[TI]|URN$/ },
+  { keyword: 'EXPIRES', editLimit: 1, fragment: /^EXP|RES$/ },
+  { keyword: 'BALANCE', editLimit: 1, fragment: /^BAL|NCE$/ },
 ];
 
 /** Ordinary words that would otherwise be taken for a misread keyword. */
-export const ORDINARY_WORDS = new Set(
-  'TONAL VALANCE EMPIRES EXPIRED EXPIRE CORD CARE CORE SOLE SOLD SOLES DOLE DALE LAND LEND STARE STOOL VALVE MISTER'.split(
-    ' ',
-  ),
-);
+export const ORDINARY_WORDS = `
+  TONAL VALANCE EMPIRES EXPIRED EXPIRE CORD CARE CORE SOLE SOLD SOLES DOLE DALE LAND LEND STARE STOOL VALVE MISTER
+`
+  .trim()
+  .split(/\s+/);
