@@ -18,6 +18,8 @@ const ANDROID_ALARM_LIMIT = 500;
 
 type TapListener = (receiptId: string | null) => void;
 
+const compareByFireTime = (first: FakeNotification, second: FakeNotification) => first.fireAt - second.fireAt;
+
 /** An OS notification center, with the limits of iOS or Android. Due notifications fire when the clock moves. */
 export class FakeReminderScheduler implements ReminderScheduler {
   readonly pendingLimit: number;
@@ -106,11 +108,11 @@ export class FakeReminderScheduler implements ReminderScheduler {
 
   /** The pending notifications, soonest first. */
   listScheduled() {
-    return [...this.pending.values()].sort((first, second) => first.fireAt - second.fireAt);
+    return [...this.pending.values()].sort(compareByFireTime);
   }
 
   listFired() {
-    return this.notifications.filter(({ state }) => state === 'fired');
+    return this.notifications.filter(({ state }) => state === 'fired').sort(compareByFireTime);
   }
 
   /** The fired notifications that have not been dismissed. */

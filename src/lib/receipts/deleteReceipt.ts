@@ -5,8 +5,14 @@ import { deleteAllRows, deleteReceiptRows } from '@/lib/storage/receiptWrites';
 import { type AppContext, runAndLogFailure } from './appContext';
 import { deletePhotoFiles, removeOrphanFiles } from './removeOrphans';
 
-// Both functions delete the rows first and reject only if that fails. The next launch removes any file or pending
+// Both use cases delete the rows first and reject only if that fails. The next launch removes any file or pending
 // notification that outlives its row.
+
+async function finishDeletion(context: AppContext): Promise<void> {
+  await runAndLogFailure(context, 'eraseDeletedData', () => context.database.eraseDeletedData());
+  await runAndLogFailure(context, 'clearTemporaryFiles', () => context.clearTemporaryFiles());
+  await reconcileReminders(context);
+}
 
 export async function deleteReceipt(context: AppContext, id: string): Promise<void> {
   await context.writeMutex.runExclusive(async () => {
@@ -15,8 +21,7 @@ export async function deleteReceipt(context: AppContext, id: string): Promise<vo
     await deletePhotoFiles(context, receipt?.photoFileNames ?? []);
     await runAndLogFailure(context, 'dismissReminders', () => context.reminderScheduler.cancelAllFor(id));
   });
-  await runAndLogFailure(context, 'clearTemporaryFiles', () => context.clearTemporaryFiles());
-  await reconcileReminders(context);
+  await finishDeletion(context);
 }
 
 /** Also resets the settings and removes the store preferences and the error log. */
@@ -27,6 +32,5 @@ export async function deleteAllData(context: AppContext): Promise<void> {
     await runAndLogFailure(context, 'dismissReminders', () => context.reminderScheduler.cancelAll());
   });
   await removeOrphanFiles(context);
-  await runAndLogFailure(context, 'clearTemporaryFiles', () => context.clearTemporaryFiles());
-  await reconcileReminders(context);
+  await finishDeletion(context);
 }

@@ -40,13 +40,16 @@ const idSchema = z.string().check(z.regex(/^[\w-]{1,64}$/));
 export const itemCategorySchema = z.enum([...CATEGORY_IDS, 'standard', 'notReturnable']);
 const categoryChoiceSchema = z.enum([...itemCategorySchema.options, 'suggested']);
 
-const returnTermSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('date'), date: calendarDateSchema }),
-  z.object({ kind: z.literal('days'), dayCount: windowDaysSchema }),
-]);
+function createTermSchema(dayCountSchema: z.ZodMiniType<number>) {
+  return z.discriminatedUnion('kind', [
+    z.object({ kind: z.literal('date'), date: calendarDateSchema }),
+    z.object({ kind: z.literal('days'), dayCount: dayCountSchema }),
+  ]);
+}
 
 const printedReturnSchema = z.object({
-  term: returnTermSchema,
+  // A receipt may print 0 days, and the user has no field in which to correct it.
+  term: createTermSchema(z.int().check(z.gte(0), z.lte(MAX_WINDOW_DAYS))),
   quote: z.string(),
   selection: z.enum(['earliest', 'printed', 'policy']),
 });
@@ -76,7 +79,7 @@ export const receiptFieldSchemas = {
   totalCents: z.nullable(amountCentsSchema),
   currency: currencySchema,
   membershipId: z.nullable(z.string()),
-  manualDeadline: z.nullable(returnTermSchema),
+  manualDeadline: z.nullable(createTermSchema(windowDaysSchema)),
   categoryChoice: categoryChoiceSchema,
   printedReturn: z.nullable(printedReturnSchema),
 };

@@ -4,16 +4,13 @@ import { addCalendarDays, type CalendarDate, countDaysBetween } from '@/lib/dead
 import { listOpenDeadlines } from '@/lib/deadlines/receiptState';
 import type { ReceiptSummary } from '@/lib/receipts/types';
 import { getLocalDate, getLocalInstant } from '@/lib/services/today';
-import type { ReminderRequest } from '@/lib/services/types';
 import { resolveLanguage } from '@/lib/settings/resolveLanguage';
-import type { Settings } from '@/lib/settings/types';
-import { getTranslator } from '@/locales/i18n';
+import type { Language, Settings } from '@/lib/settings/types';
 
-import { formatReminderText } from './reminderText';
-import type { Reminder } from './types';
+import type { PlannedReminder, Reminder } from './types';
 
 const OFFSETS_IN_DAYS = [7, 3, 1, 0];
-const OPEN_APP_IDENTIFIER = 'open-app';
+const OPEN_APP_ID = 'open-app';
 
 /** The OS never delivers a time in the past, so a reminder that is late is requested this far ahead. */
 export const LATE_DELAY_MILLISECONDS = millisecondsInMinute;
@@ -54,6 +51,22 @@ function listCandidates(receipts: ReceiptSummary[], today: CalendarDate): Candid
   );
 }
 
+const instantCache = new Map<string, number>();
+
+/** Cached, because Intl is slow on Hermes and every write plans the same days again. */
+function getReminderInstant(
+  today: CalendarDate,
+  dayIndex: number,
+  timeOfDay: string,
+  timeZone: string,
+): number {
+  const key = `${today} ${dayIndex} ${timeOfDay} ${timeZone}`;
+  const instant =
+    instantCache.get(key) ?? getLocalInstant(addCalendarDays(today, dayIndex), timeOfDay, timeZone);
+  instantCache.set(key, instant);
+  return instant;
+}
+
 /** Null means skip: the reminder has fired, or its time had passed before it was ever scheduled. */
 function resolveFireTime(localTime: number, now: number, reminder: Reminder | undefined): number | null {
   if (reminder?.state === 'fired') return null;
@@ -67,40 +80,35 @@ export function planReminders(
   receipts: ReceiptSummary[],
   settings: Settings,
   { now, timeZone, deviceLanguageCodes, pendingLimit, reminders }: PlanEnvironment,
-): ReminderRequest[] {
+): PlannedReminder[] {
   if (!settings.remindersEnabled) return [];
-  const t = getTranslator(resolveLanguage(settings.language, deviceLanguageCodes));
+  const language = resolveLanguage(settings.language, deviceLanguageCodes);
   const today = getLocalDate(now, timeZone);
   const remindersById = new Map(reminders.map((reminder) => [reminder.id, reminder]));
-  const requests: ReminderRequest[] = [];
-
-  // Intl is slow on Hermes, so each day is converted once, and only until the limit is reached.
-  const localTimes = new Map<number, number>();
-  const getLocalTime = (dayIndex: number) => {
-    const time =
-      localTimes.get(dayIndex) ??
-      getLocalInstant(addCalendarDays(today, dayIndex), settings.reminderTime, timeZone);
-    localTimes.set(dayIndex, time);
-    return time;
-  };
+  const plan: PlannedReminder[] = [];
 
   for (const { receipt, deadline, itemNames, offsetDays, dayIndex } of listCandidates(receipts, today)) {
-    // The identifier holds no time, so a reminder keeps it when the time zone or the time of day changes.
-    const identifier = `${receipt.id}:${deadline}:${offsetDays}`;
-    const fireAt = resolveFireTime(getLocalTime(dayIndex), now, remindersById.get(identifier));
+    // The id holds no time, so a reminder keeps it when the time zone or the time of day changes.
+    const id = `${receipt.id}:${deadline}:${offsetDays}`;
+    const localTime = getReminderInstant(today, dayIndex, settings.reminderTime, timeZone);
+    const fireAt = resolveFireTime(localTime, now, remindersById.get(id));
     if (fireAt === null) continue;
-    if (requests.length === pendingLimit) return endWithOpenAppRequest(requests, t('notifications.openApp'));
+    if (plan.length === pendingLimit) return endWithOpenAppReminder(plan, language);
 
+    // Yesterday's reminder counts from today.
     const daysLeft = Math.min(offsetDays, dayIndex + offsetDays);
-    const text = formatReminderText(t, receipt.merchant, daysLeft, itemNames);
-    requests.push({ identifier, receiptId: receipt.id, offsetDays, fireAt, text });
+    const message = { key: 'deadline', language, merchant: receipt.merchant, daysLeft, itemNames } as const;
+    plan.push({ id, receiptId: receipt.id, offsetDays, fireAt, message });
   }
-  return requests;
+  return plan;
 }
 
 /** Opening the app is what schedules the reminders that did not fit. */
-function endWithOpenAppRequest(requests: ReminderRequest[], text: string): ReminderRequest[] {
-  const kept = requests.slice(0, -1);
-  const fireAt = Math.max(...kept.map((request) => request.fireAt)) + millisecondsInMinute;
-  return [...kept, { identifier: OPEN_APP_IDENTIFIER, receiptId: null, offsetDays: 0, fireAt, text }];
+function endWithOpenAppReminder(plan: PlannedReminder[], language: Language): PlannedReminder[] {
+  const kept = plan.slice(0, -1);
+  const fireAt = Math.max(...kept.map((reminder) => reminder.fireAt)) + millisecondsInMinute;
+  return [
+    ...kept,
+    { id: OPEN_APP_ID, receiptId: null, offsetDays: 0, fireAt, message: { key: 'openApp', language } },
+  ];
 }

@@ -2,13 +2,13 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import { type AppContext, runAndLogFailure } from '@/lib/receipts/appContext';
 import { getLocalDate } from '@/lib/services/today';
-import type { ReminderRequest } from '@/lib/services/types';
 import { selectSummariesDueFrom } from '@/lib/storage/receiptReads';
 import { deleteFinishedReminders, selectReminders, upsertReminders } from '@/lib/storage/reminderRows';
 import { selectSettings } from '@/lib/storage/settingRows';
 
 import { LATE_DELAY_MILLISECONDS, planReminders } from './planReminders';
-import type { Reminder } from './types';
+import { formatReminderText } from './reminderText';
+import type { PlannedReminder, Reminder } from './types';
 
 /** A fired row stops its reminder from being planned again. No change of time zone reaches back this far. */
 const FINISHED_RETENTION_MILLISECONDS = 3 * millisecondsInDay;
@@ -24,7 +24,7 @@ function compareWithOs(rows: Reminder[], pendingIds: Set<string>, now: number) {
   return { pending, finished };
 }
 
-async function loadPlan(context: AppContext, now: number, reminders: Reminder[]): Promise<ReminderRequest[]> {
+async function loadPlan(context: AppContext, now: number, reminders: Reminder[]): Promise<PlannedReminder[]> {
   const { database, reminderScheduler } = context;
   if ((await reminderScheduler.getPermissionStatus()) !== 'granted') return [];
   const timeZone = context.clock.getTimeZone();
@@ -37,6 +37,26 @@ async function loadPlan(context: AppContext, now: number, reminders: Reminder[])
     pendingLimit: reminderScheduler.pendingLimit,
     reminders,
   });
+}
+
+/** Returns the row to record, or null if the OS has no permission. */
+async function scheduleReminder(
+  { reminderScheduler }: AppContext,
+  planned: PlannedReminder,
+  now: number,
+): Promise<Reminder | null> {
+  const { id, receiptId, offsetDays, message } = planned;
+  const fireAt = planned.fireAt > now ? planned.fireAt : now + LATE_DELAY_MILLISECONDS;
+  const text = formatReminderText(message);
+  const osNotificationId = await reminderScheduler.schedule({
+    identifier: id,
+    receiptId,
+    offsetDays,
+    fireAt,
+    text,
+  });
+  if (osNotificationId === null) return null;
+  return { ...planned, fireAt, message: JSON.stringify(message), osNotificationId, state: 'scheduled' };
 }
 
 /** Runs `task` on every input, whichever of them fail. Logs the first failure, and returns whether none failed. */
@@ -65,7 +85,7 @@ async function applyPlan(context: AppContext): Promise<void> {
   const changedRows = new Map(finished.map((row) => [row.id, row]));
 
   // Cancelling comes first, to make room under the OS limit.
-  const plannedOsIds = new Set(plan.map(({ identifier }) => pendingById.get(identifier)?.osNotificationId));
+  const plannedOsIds = new Set(plan.map(({ id }) => pendingById.get(id)?.osNotificationId));
   const unplannedOsIds = [...pendingIds].filter((osId) => !plannedOsIds.has(osId));
   await runAll(context, 'cancelReminder', unplannedOsIds, async (osId) => {
     await scheduler.cancel(osId);
@@ -74,16 +94,13 @@ async function applyPlan(context: AppContext): Promise<void> {
   });
 
   // After an Android force-stop the OS lists alarms that it has dropped, so a new process trusts none of them.
-  const outdatedRequests = plan.filter(({ identifier, fireAt, text }) => {
-    const row = pendingById.get(identifier);
-    return !context.hasRescheduledAll || row?.fireAt !== fireAt || row.text !== text;
+  const outdated = plan.filter(({ id, fireAt, message }) => {
+    const row = pendingById.get(id);
+    return !context.hasRescheduledAll || row?.fireAt !== fireAt || row.message !== JSON.stringify(message);
   });
-  const isComplete = await runAll(context, 'scheduleReminder', outdatedRequests, async (request) => {
-    const fireAt = request.fireAt > now ? request.fireAt : now + LATE_DELAY_MILLISECONDS;
-    const osNotificationId = await scheduler.schedule({ ...request, fireAt });
-    if (osNotificationId === null) return;
-    const { identifier: id, receiptId, offsetDays, text } = request;
-    changedRows.set(id, { id, receiptId, offsetDays, fireAt, text, osNotificationId, state: 'scheduled' });
+  const isComplete = await runAll(context, 'scheduleReminder', outdated, async (planned) => {
+    const row = await scheduleReminder(context, planned, now);
+    if (row) changedRows.set(row.id, row);
   });
   context.hasRescheduledAll ||= isComplete;
 

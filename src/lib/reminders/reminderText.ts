@@ -1,12 +1,12 @@
-import type { TFunction } from 'i18next';
+import { getTranslator } from '@/locales/i18n';
 
-/** `itemNames` is empty when the deadline covers the whole receipt. */
-export function formatReminderText(
-  t: TFunction,
-  merchant: string,
-  daysLeft: number,
-  itemNames: string[],
-): string {
+import type { ReminderMessage } from './types';
+
+export function formatReminderText(message: ReminderMessage): string {
+  const t = getTranslator(message.language);
+  if (message.key === 'openApp') return t('notifications.openApp');
+
+  const { merchant, daysLeft, itemNames } = message;
   const text =
     daysLeft === 0
       ? t('notifications.closesToday', { merchant })

@@ -12,24 +12,27 @@ function formatJsonValue(column: string, type: ColumnType): string {
   return type === 'json' ? `json(${column})` : column;
 }
 
-/** The arguments of SQL's `json_object()` that copy `columns` to fields of the same names. */
-export function formatJsonFields(columns: Columns): string {
-  return Object.entries(columns)
-    .map(([column, type]) => `'${column}', ${formatJsonValue(column, type)}`)
-    .join(', ');
+/** An SQL expression for a JSON object that has a field for each of `columns`, and `extraFields` as expressions. */
+export function formatJsonObject(columns: Columns, extraFields: Record<string, string> = {}): string {
+  const members = [
+    ...Object.entries(columns).map(([column, type]) => `'${column}', ${formatJsonValue(column, type)}`),
+    ...Object.entries(extraFields).map(([name, expression]) => `'${name}', ${expression}`),
+  ];
+  return `json_object(${members.join()})`;
 }
 
-/** Returns one object with `jsonFields` for each row of `source`, which is the query's text after FROM. */
+/** A query for a JSON array of the `element` expression over `source`, which is the text after FROM. */
+export function formatArrayQuery(element: string, source: string): string {
+  return `SELECT concat('[', group_concat(element), ']') AS json FROM (SELECT ${element} AS element FROM ${source})`;
+}
+
 export async function selectRows<Row>(
   sql: SqlDatabase,
-  jsonFields: string,
+  element: string,
   source: string,
   parameters: SqlValue[] = [],
 ): Promise<Row[]> {
-  const [result] = await sql.getAllAsync<{ json: string }>(
-    `SELECT json_group_array(json_object(${jsonFields})) AS json FROM ${source}`,
-    parameters,
-  );
+  const [result] = await sql.getAllAsync<{ json: string }>(formatArrayQuery(element, source), parameters);
   return result ? JSON.parse(result.json) : [];
 }
 
@@ -48,11 +51,13 @@ export async function upsertRows(
 ): Promise<void> {
   if (rows.length === 0) return;
   const names = Object.keys(columns);
-  const values = names.map((name) => `value ->> '$.${name}'`);
+  const values = names.map((name) => `fields ->> '$.${name}'`);
   const assignments = updatedColumns.map((name) => `${name} = excluded.${name}`);
-  // SQLite needs the WHERE clause to tell ON CONFLICT from a join constraint.
+  // MATERIALIZED parses each row once instead of once per column. SQLite needs the WHERE clause to tell
+  // ON CONFLICT from a join constraint.
   await sql.runAsync(
-    `INSERT INTO ${table} (${names.join()}) SELECT ${values.join()} FROM json_each(?) WHERE true
+    `WITH input AS MATERIALIZED (SELECT jsonb(value) AS fields FROM json_each(?))
+     INSERT INTO ${table} (${names.join()}) SELECT ${values.join()} FROM input WHERE true
      ON CONFLICT DO ${assignments.length > 0 ? `UPDATE SET ${assignments.join()}` : 'NOTHING'}`,
     [JSON.stringify(rows)],
   );

@@ -13,6 +13,12 @@ const MIGRATIONS = [
     status TEXT NOT NULL CHECK (status IN ('open', 'returned', 'kept')),
     deadline TEXT NOT NULL,
     computedDeadline TEXT AS (deadline ->> '$.date'),
+    summary TEXT AS (
+      json_object(
+        'id', id, 'merchant', merchantRaw, 'purchaseDate', purchaseDate, 'totalCents', totalCents,
+        'currency', currency, 'status', status, 'deadline', json(deadline)
+      )
+    ) STORED,
     manualDeadline TEXT,
     deadlineMode TEXT AS (
       CASE
@@ -37,6 +43,7 @@ const MIGRATIONS = [
     reasoning TEXT NOT NULL,
     ocrText TEXT NOT NULL
   ) STRICT;
+  CREATE INDEX receiptsByDeadline ON receipts (computedDeadline);
 
   CREATE TABLE lineItems (
     receiptId TEXT NOT NULL REFERENCES receipts (id) ON DELETE CASCADE,
@@ -47,6 +54,9 @@ const MIGRATIONS = [
     status TEXT NOT NULL CHECK (status IN ('open', 'returned', 'kept')),
     deadline TEXT NOT NULL,
     computedDeadline TEXT AS (deadline ->> '$.date'),
+    summary TEXT AS (
+      json_object('name', name, 'priceCents', priceCents, 'status', status, 'deadline', json(deadline))
+    ) STORED,
     closedOn TEXT,
     department TEXT,
     isFinalSale INTEGER NOT NULL,
@@ -56,13 +66,14 @@ const MIGRATIONS = [
     reasoning TEXT NOT NULL,
     PRIMARY KEY (receiptId, position)
   ) STRICT, WITHOUT ROWID;
+  CREATE INDEX lineItemsByDeadline ON lineItems (computedDeadline);
 
   CREATE TABLE reminders (
     id TEXT PRIMARY KEY,
     receiptId TEXT REFERENCES receipts (id) ON DELETE CASCADE,
     offsetDays INTEGER NOT NULL,
     fireAt INTEGER NOT NULL,
-    text TEXT NOT NULL,
+    message TEXT NOT NULL,
     osNotificationId TEXT NOT NULL,
     state TEXT NOT NULL CHECK (state IN ('scheduled', 'fired', 'cancelled'))
   ) STRICT, WITHOUT ROWID;

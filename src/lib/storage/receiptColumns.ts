@@ -1,31 +1,27 @@
-import type { ItemSummary, Receipt, ReceiptItem, ReceiptSummary } from '@/lib/receipts/types';
+import type { Receipt, ReceiptItem } from '@/lib/receipts/types';
 
 import type { ColumnType } from './jsonRows';
 
 // `satisfies` makes a new field a type error until it has a column.
 
 /** `merchant` is stored as `merchantRaw`, and `items` are the rows of `lineItems`. */
-type ReceiptColumns<Fields> = Record<Exclude<keyof Fields, 'merchant' | 'items'>, ColumnType>;
-
-export const SUMMARY_COLUMNS = {
-  id: 'scalar',
-  purchaseDate: 'scalar',
-  totalCents: 'scalar',
-  currency: 'scalar',
-  status: 'scalar',
-  deadline: 'json',
-} satisfies ReceiptColumns<ReceiptSummary>;
+type ReceiptColumns = Record<Exclude<keyof Receipt, 'merchant' | 'items'>, ColumnType>;
 
 /** These never leave the phone. */
 export const LOCAL_COLUMNS = {
   cardLast4: 'scalar',
   photoFileNames: 'json',
   ocrText: 'scalar',
-} satisfies Partial<ReceiptColumns<Receipt>>;
+} satisfies Partial<ReceiptColumns>;
 
 export const RECEIPT_COLUMNS = {
-  ...SUMMARY_COLUMNS,
   ...LOCAL_COLUMNS,
+  id: 'scalar',
+  purchaseDate: 'scalar',
+  totalCents: 'scalar',
+  currency: 'scalar',
+  status: 'scalar',
+  deadline: 'json',
   manualDeadline: 'json',
   closedOn: 'scalar',
   createdAt: 'scalar',
@@ -39,18 +35,14 @@ export const RECEIPT_COLUMNS = {
   printedReturn: 'json',
   policySnapshot: 'json',
   reasoning: 'json',
-} satisfies ReceiptColumns<Receipt>;
+} satisfies ReceiptColumns;
 
-export const ITEM_SUMMARY_COLUMNS = {
+export const ITEM_COLUMNS = {
+  id: 'scalar',
   name: 'scalar',
   priceCents: 'scalar',
   status: 'scalar',
   deadline: 'json',
-} satisfies Record<keyof ItemSummary, ColumnType>;
-
-export const ITEM_COLUMNS = {
-  ...ITEM_SUMMARY_COLUMNS,
-  id: 'scalar',
   closedOn: 'scalar',
   department: 'scalar',
   isFinalSale: 'boolean',

@@ -1,37 +1,54 @@
 import type { CalendarDate } from '@/lib/deadlines/calendarDate';
-import type { Receipt, ReceiptDraft, ReceiptSummary } from '@/lib/receipts/types';
-import type { SqlDatabase } from '@/lib/services/types';
+import type { ItemSummary, Receipt, ReceiptDraft, ReceiptSummary } from '@/lib/receipts/types';
+import type { SqlDatabase, SqlValue } from '@/lib/services/types';
 
-import { type Columns, formatJsonFields, selectRows } from './jsonRows';
-import { ITEM_COLUMNS, ITEM_SUMMARY_COLUMNS, RECEIPT_COLUMNS, SUMMARY_COLUMNS } from './receiptColumns';
+import { formatArrayQuery, formatJsonObject, selectRows } from './jsonRows';
+import { ITEM_COLUMNS, RECEIPT_COLUMNS } from './receiptColumns';
 
-function formatReceiptFields(receiptColumns: Columns, itemColumns: Columns): string {
-  const items = `SELECT json_group_array(json_object(${formatJsonFields(itemColumns)}))
-    FROM (SELECT * FROM lineItems WHERE receiptId = receipts.id ORDER BY position)`;
-  return `${formatJsonFields(receiptColumns)}, 'merchant', merchantRaw, 'items', json((${items}))`;
+const formatItemsQuery = (element: string) =>
+  formatArrayQuery(element, 'lineItems WHERE receiptId = receipts.id ORDER BY position');
+
+const RECEIPT_OBJECT = formatJsonObject(RECEIPT_COLUMNS, {
+  merchant: 'merchantRaw',
+  items: `json((${formatItemsQuery(formatJsonObject(ITEM_COLUMNS))}))`,
+});
+
+/** Joins the stored `summary` columns as text, which is faster than building objects from the others. */
+const SUMMARY_PAIR = `concat('[', summary, ',', (${formatItemsQuery('summary')}), ']')`;
+
+async function selectSummariesFrom(
+  sql: SqlDatabase,
+  source: string,
+  parameters?: SqlValue[],
+): Promise<ReceiptSummary[]> {
+  const pairs = await selectRows<[Omit<ReceiptSummary, 'items'>, ItemSummary[]]>(
+    sql,
+    SUMMARY_PAIR,
+    source,
+    parameters,
+  );
+  return pairs.map(([receipt, items]) => Object.assign(receipt, { items }));
 }
 
-const SUMMARY_FIELDS = formatReceiptFields(SUMMARY_COLUMNS, ITEM_SUMMARY_COLUMNS);
-const RECEIPT_FIELDS = formatReceiptFields(RECEIPT_COLUMNS, ITEM_COLUMNS);
-
 export function selectSummaries(sql: SqlDatabase): Promise<ReceiptSummary[]> {
-  return selectRows(sql, SUMMARY_FIELDS, 'receipts');
+  return selectSummariesFrom(sql, 'receipts');
 }
 
 /** The open receipts that have some deadline on or after `date`. */
 export function selectSummariesDueFrom(sql: SqlDatabase, date: CalendarDate): Promise<ReceiptSummary[]> {
-  const source = `receipts WHERE status = 'open' AND (
-    computedDeadline >= ? OR EXISTS (SELECT 1 FROM lineItems WHERE receiptId = receipts.id AND computedDeadline >= ?)
+  const source = `receipts WHERE status = 'open' AND id IN (
+    SELECT id FROM receipts WHERE computedDeadline >= ?
+    UNION ALL SELECT receiptId FROM lineItems WHERE computedDeadline >= ?
   )`;
-  return selectRows(sql, SUMMARY_FIELDS, source, [date, date]);
+  return selectSummariesFrom(sql, source, [date, date]);
 }
 
 export function selectReceipts(sql: SqlDatabase): Promise<Receipt[]> {
-  return selectRows(sql, RECEIPT_FIELDS, 'receipts');
+  return selectRows(sql, RECEIPT_OBJECT, 'receipts');
 }
 
 export async function selectReceipt(sql: SqlDatabase, id: string): Promise<Receipt | null> {
-  const [receipt] = await selectRows<Receipt>(sql, RECEIPT_FIELDS, 'receipts WHERE id = ?', [id]);
+  const [receipt] = await selectRows<Receipt>(sql, RECEIPT_OBJECT, 'receipts WHERE id = ?', [id]);
   return receipt ?? null;
 }
 
@@ -49,13 +66,13 @@ export function selectStoresOfEqualPurchases(
 
 /** Each receipt's `updatedAt`, by id. */
 export async function selectUpdateTimes(sql: SqlDatabase): Promise<Map<string, number>> {
-  const fields = formatJsonFields({ id: 'scalar', updatedAt: 'scalar' });
-  const rows = await selectRows<Pick<Receipt, 'id' | 'updatedAt'>>(sql, fields, 'receipts');
+  const element = formatJsonObject({ id: 'scalar', updatedAt: 'scalar' });
+  const rows = await selectRows<Pick<Receipt, 'id' | 'updatedAt'>>(sql, element, 'receipts');
   return new Map(rows.map(({ id, updatedAt }) => [id, updatedAt]));
 }
 
 export async function selectPhotoFileNames(sql: SqlDatabase): Promise<Set<string>> {
-  const fields = formatJsonFields({ photoFileNames: 'json' });
-  const rows = await selectRows<Pick<Receipt, 'photoFileNames'>>(sql, fields, 'receipts');
+  const element = formatJsonObject({ photoFileNames: 'json' });
+  const rows = await selectRows<Pick<Receipt, 'photoFileNames'>>(sql, element, 'receipts');
   return new Set(rows.flatMap(({ photoFileNames }) => photoFileNames));
 }

@@ -38,10 +38,8 @@ export async function exportReceipts({ database, fileTransfer, clock }: AppConte
     format: EXPORT_FORMAT,
     version: EXPORT_VERSION,
     receipts: receipts.map(removeLocalData),
-    storePreferences: preferences.map((preference) => ({
-      ...preference,
-      storeName: maskCardInName(preference.storeName, null),
-    })),
+    // A key is derived from the store's name, so masking the name alone would not remove the digits.
+    storePreferences: preferences.filter(({ storeName }) => maskCardInName(storeName, null) === storeName),
   };
   // The temporary file stays until the next launch or write: on Android the receiving app may read it later.
   await fileTransfer.shareFile(`tillday-${getToday(clock)}.json`, JSON.stringify(file));
