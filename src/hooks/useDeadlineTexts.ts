@@ -23,6 +23,9 @@ export function useDeadlineTexts() {
   const describeDeadline = (deadline: Deadline, style?: 'weekdayShort') =>
     deadline.kind === 'date' ? formatCompactDate(deadline.date, style) : t(`deadline.${deadline.kind}`);
 
+  const describeDaysLeft = (daysLeft: number) =>
+    daysLeft === 0 ? t('deadline.closesToday') : t('deadline.daysLeft', { count: daysLeft });
+
   const describeItemNames = ([name = '', ...otherNames]: string[]) =>
     otherNames.length === 0 ? name : t('deadline.moreItems', { name, otherCount: otherNames.length });
 
@@ -44,6 +47,7 @@ export function useDeadlineTexts() {
     describeWindow,
     describeCategory,
     describeDeadline,
+    describeDaysLeft,
     describeItemNames,
     describeDeadlineLabel,
     describeLaterDeadline,

@@ -36,7 +36,7 @@ export function useReceiptForm(initialDraft: ReceiptDraft, initialMissingValue?:
     },
     resolver: zodResolver(receiptFormSchema),
   });
-  const [openDateField, setOpenDateField] = useState<DateFieldName | null>(
+  const [openSheet, setOpenSheet] = useState<DateFieldName | 'merchant' | null>(
     initialMissingValue === 'policy' ? null : (initialMissingValue ?? null),
   );
   const { errors, isDirty, isSubmitted } = formState;
@@ -56,9 +56,9 @@ export function useReceiptForm(initialDraft: ReceiptDraft, initialMissingValue?:
     evaluation: evaluateDraft(policyCatalog, draft),
     isDirty,
     setFields,
-    /** The date field whose sheet is open. */
-    openDateField,
-    setOpenDateField,
+    /** The field whose sheet is open. */
+    openSheet,
+    setOpenSheet,
     enableManualDeadline: () => setFields({ manualMode: suggestManualMode(draft) }),
     getError: (field: ValidatedField) => translateError(errors[field]),
     /** Changes only the fields that `edit` changes, so text that is still being typed elsewhere stays. */
@@ -66,7 +66,10 @@ export function useReceiptForm(initialDraft: ReceiptDraft, initialMissingValue?:
       const current = convertFormValues(getValues());
       setFields(getChangedFormValues(current, edit(current)));
     },
-    submit: (onValid: (draft: ReceiptDraft) => Promise<void>, onInvalid: () => void) =>
-      handleSubmit((validValues) => onValid(convertFormValues(validValues)), onInvalid)(),
+    submit: (onValid: (draft: ReceiptDraft) => Promise<void>, onInvalid: (fieldNames: string[]) => void) =>
+      handleSubmit(
+        (validValues) => onValid(convertFormValues(validValues)),
+        (fieldErrors) => onInvalid(Object.keys(fieldErrors)),
+      )(),
   };
 }

@@ -12,7 +12,11 @@ function Term({ operator, text, isResult }: { operator?: string; text: string; i
   const { colors } = useTheme();
   return (
     <View style={styles.term}>
-      {operator && <AppText tone="textMuted">{operator}</AppText>}
+      {operator && (
+        <AppText variant="figure" tone="textMuted">
+          {operator}
+        </AppText>
+      )}
       <View style={[styles.value, { backgroundColor: isResult ? colors.text : colors.surfaceRaised }]}>
         <AppText variant="label" tone={isResult ? 'textInverse' : 'text'}>
           {text}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { DaysLeftRing } from '@/components/receipts/DaysLeftRing';
 import { DeadlineHeadline } from '@/components/receipts/DeadlineHeadline';
 import { StatusChip } from '@/components/receipts/StatusChip';
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card, Separator } from '@/components/ui/Card';
 import { Note } from '@/components/ui/Note';
@@ -17,10 +18,12 @@ import type { Receipt } from '@/lib/receipts/types';
 interface DeadlineCardProps {
   receipt: Receipt;
   state: ReceiptState;
+  /** Whether the store has a window that would end before the deadline on show. */
+  hasEarlierWindow: boolean;
   onFillValue: (missingValue: MissingValue) => void;
 }
 
-export function DeadlineCard({ receipt, state, onFillValue }: DeadlineCardProps) {
+export function DeadlineCard({ receipt, state, hasEarlierWindow, onFillValue }: DeadlineCardProps) {
   const { t } = useTranslation();
   const laterDeadlineText = useDeadlineTexts().describeLaterDeadline(state);
   const nextReminderText = useNextReminderText(receipt.id);
@@ -36,12 +39,10 @@ export function DeadlineCard({ receipt, state, onFillValue }: DeadlineCardProps)
         </View>
         <DaysLeftRing state={state} purchaseDate={receipt.purchaseDate} />
       </View>
-      {missingStartDate && (
-        <Note
-          icon="alert-circle-outline"
-          tone="warning"
-          text={t(`deadline.missingReason.${missingStartDate}`)}
-        />
+      {missingValue && (
+        <AppText variant="subtitle" tone="textSecondary">
+          {t(`deadline.missingReason.${missingValue}`)}
+        </AppText>
       )}
       {missingValue && (
         <Button label={t(`deadline.missing.${missingValue}`)} onPress={() => onFillValue(missingValue)} />
@@ -49,6 +50,7 @@ export function DeadlineCard({ receipt, state, onFillValue }: DeadlineCardProps)
       <Separator />
       <View style={styles.notes}>
         {laterDeadlineText && <Note icon="calendar-outline" text={laterDeadlineText} />}
+        {hasEarlierWindow && <Note icon="hourglass-outline" text={t('detail.shorterWindowsNote')} />}
         {nextReminderText && <Note icon="notifications-outline" text={nextReminderText} />}
         <Note icon="information-circle-outline" text={t('detail.disclaimer')} />
       </View>

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { UncoveredStoreNotice } from '@/components/policies/UncoveredStoreNotice';
+import { UncoveredStoreLink } from '@/components/policies/UncoveredStoreLink';
 import { PrintedReturnNotices } from '@/components/receipts/PrintedReturnNotices';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -11,9 +11,11 @@ import { useReviseReceipt } from '@/hooks/useReviseReceipt';
 import { useServices } from '@/hooks/useServices';
 import { useStatusActions } from '@/hooks/useStatusActions';
 import { useToday } from '@/hooks/useToday';
+import { endsBefore } from '@/lib/deadlines/compareDeadlines';
 import { findDecidingResult } from '@/lib/deadlines/decidingResult';
 import { resolveReceiptState } from '@/lib/deadlines/receiptState';
 import type { MissingValue } from '@/lib/deadlines/types';
+import { listShorterWindows } from '@/lib/deadlines/windowOptions';
 import { convertToDraft } from '@/lib/drafts/createDraft';
 import { findPolicy } from '@/lib/policies/matchStore';
 import type { Receipt } from '@/lib/receipts/types';
@@ -36,6 +38,7 @@ export function DetailScreen({ receipt }: { receipt: Receipt }) {
   const state = resolveReceiptState(receipt, useToday());
   const draft = convertToDraft(receipt);
   const isClosed = state.displayStatus === 'returned' || state.displayStatus === 'kept';
+  const shorterWindows = isClosed ? [] : listShorterWindows(policy, draft);
   const { id } = receipt;
 
   const openEditor = (missingValue?: MissingValue) =>
@@ -64,7 +67,12 @@ export function DetailScreen({ receipt }: { receipt: Receipt }) {
       }
     >
       <ReceiptHeading receipt={receipt} onOpenPhotos={openPhotos} />
-      <DeadlineCard receipt={receipt} state={state} onFillValue={openEditor} />
+      <DeadlineCard
+        receipt={receipt}
+        state={state}
+        hasEarlierWindow={shorterWindows.some(({ deadline }) => endsBefore(deadline, state.deadline))}
+        onFillValue={openEditor}
+      />
       {!isClosed && (
         <PrintedReturnNotices
           policy={policy}
@@ -77,10 +85,10 @@ export function DetailScreen({ receipt }: { receipt: Receipt }) {
         reasoning={findDecidingResult(receipt, state.deadline).reasoning}
         source={receipt.policySnapshot}
       />
-      {!receipt.policySnapshot && <UncoveredStoreNotice merchant={receipt.merchant} />}
+      {!receipt.policySnapshot && <UncoveredStoreLink merchant={receipt.merchant} />}
       {!isClosed && <CautionNotices receipt={receipt} />}
       <ItemList receipt={receipt} />
-      {!isClosed && <ShorterWindows policy={policy} draft={draft} onEdit={reviseReceipt} />}
+      <ShorterWindows options={shorterWindows} policy={policy} draft={draft} onEdit={reviseReceipt} />
       <PurchaseDetails receipt={receipt} policy={policy} />
       <Button
         label={t('detail.returnsDesk')}

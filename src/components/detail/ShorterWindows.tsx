@@ -7,23 +7,23 @@ import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { useDeadlineTexts } from '@/hooks/useDeadlineTexts';
-import { listItemsShortenedBy, listShorterWindows, type WindowOption } from '@/lib/deadlines/windowOptions';
+import { listItemsShortenedBy, type WindowOption } from '@/lib/deadlines/windowOptions';
 import { assignCategory } from '@/lib/forms/draftEdits';
 import type { ReturnPolicy } from '@/lib/policies/types';
 import type { DraftItem, ReceiptDraft } from '@/lib/receipts/types';
 
 interface ShorterWindowsProps {
+  options: WindowOption[];
   policy: ReturnPolicy | null;
   draft: ReceiptDraft;
   onEdit: (edit: (draft: ReceiptDraft) => ReceiptDraft) => void;
 }
 
 /** The store's shorter windows with their dates, in case an item belongs to one that its name did not reveal. */
-export function ShorterWindows({ policy, draft, onEdit }: ShorterWindowsProps) {
+export function ShorterWindows({ options, policy, draft, onEdit }: ShorterWindowsProps) {
   const { t } = useTranslation();
   const { describeCategory, describeWindow, describeDeadline } = useDeadlineTexts();
   const [choice, setChoice] = useState<{ option: WindowOption; items: DraftItem[] } | null>(null);
-  const options = listShorterWindows(policy, draft);
   if (options.length === 0) return null;
 
   const assignOption = (option: WindowOption, items: DraftItem[]) => {

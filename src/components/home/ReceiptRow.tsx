@@ -24,7 +24,7 @@ const UNDATED_ICONS: Record<string, IconName> = {
 function useSubtitle({ receipt, state }: ReceiptEntry, isClosed: boolean): string | undefined {
   const { t } = useTranslation();
   const { formatCompactDate } = useFormatters();
-  const { describeItemNames } = useDeadlineTexts();
+  const { describeDaysLeft, describeItemNames } = useDeadlineTexts();
   const { deadline, daysLeft, dueItemNames, missingStartDate } = state;
 
   if (isClosed) {
@@ -38,7 +38,7 @@ function useSubtitle({ receipt, state }: ReceiptEntry, isClosed: boolean): strin
     if (deadline.kind !== 'date') return t(`deadline.${deadline.kind}`);
     if (daysLeft === null || daysLeft < 0)
       return t('deadline.closedOn', { date: formatCompactDate(deadline.date) });
-    return daysLeft === 0 ? t('deadline.closesToday') : t('deadline.daysLeft', { count: daysLeft });
+    return describeDaysLeft(daysLeft);
   };
   const missingText = missingStartDate && t(`deadline.missing.${missingStartDate}`);
   return [describeTimeLeft(), missingText ?? describeItemNames(dueItemNames)].filter(Boolean).join(' · ');
@@ -66,29 +66,35 @@ export const ReceiptRow = memo(function ReceiptRow({ entry }: { entry: ReceiptEn
       trailing={{ label: t('status.kept'), icon: 'bag-check', tone: 'textSecondary' }}
       onSwipe={(side) => void markReceipt(receipt, side === 'leading' ? 'returned' : 'kept')}
     >
-      <Row
-        title={receipt.merchant}
-        subtitle={subtitle}
-        subtitleTone={isClosed ? 'textMuted' : getTextTone(state.displayStatus)}
-        value={total}
-        leading={
-          date ? (
-            <DateTile month={formatDate(date, 'month')} day={getDayOfMonth(date)} />
-          ) : (
-            <IconTile icon={UNDATED_ICONS[isClosed ? state.displayStatus : state.deadline.kind] ?? 'help'} />
-          )
-        }
-        trailing={<StatusChip status={state.displayStatus} />}
-        indicator={null}
-        accessibilityLabel={[receipt.merchant, total, t(`status.${state.displayStatus}`), subtitle, lastDay]
-          .filter(Boolean)
-          .join(', ')}
-        accessibilityActions={isClosed ? [] : actions}
-        onAccessibilityAction={({ nativeEvent: { actionName } }) => {
-          if (actionName === 'returned' || actionName === 'kept') void markReceipt(receipt, actionName);
-        }}
-        onPress={() => router.navigate({ pathname: '/receipts/[id]', params: { id: receipt.id } })}
-      />
+      {(isSwiping) => (
+        <Row
+          title={receipt.merchant}
+          subtitle={subtitle}
+          subtitleTone={isClosed ? 'textMuted' : getTextTone(state.displayStatus)}
+          value={total}
+          leading={
+            date ? (
+              <DateTile month={formatDate(date, 'month')} day={getDayOfMonth(date)} />
+            ) : (
+              <IconTile
+                icon={UNDATED_ICONS[isClosed ? state.displayStatus : state.deadline.kind] ?? 'help'}
+              />
+            )
+          }
+          trailing={<StatusChip status={state.displayStatus} />}
+          indicator={null}
+          accessibilityLabel={[receipt.merchant, total, t(`status.${state.displayStatus}`), subtitle, lastDay]
+            .filter(Boolean)
+            .join(', ')}
+          accessibilityActions={isClosed ? [] : actions}
+          onAccessibilityAction={({ nativeEvent: { actionName } }) => {
+            if (actionName === 'returned' || actionName === 'kept') void markReceipt(receipt, actionName);
+          }}
+          onPress={() => {
+            if (!isSwiping) router.navigate({ pathname: '/receipts/[id]', params: { id: receipt.id } });
+          }}
+        />
+      )}
     </SwipeActions>
   );
 });

@@ -19,7 +19,7 @@ export function DateField({ form, name, ...field }: DateFieldProps) {
   const value = form.values[name];
 
   const selectDate = (date: CalendarDate | null) => {
-    form.setOpenDateField(null);
+    form.setOpenSheet(null);
     form.setFields({ [name]: date });
   };
 
@@ -30,15 +30,15 @@ export function DateField({ form, name, ...field }: DateFieldProps) {
         icon="calendar-outline"
         value={value && formatDate(value)}
         placeholder={t('review.chooseDate')}
-        onPress={() => form.setOpenDateField(name)}
+        onPress={() => form.setOpenSheet(name)}
       />
-      {form.openDateField === name && (
+      {form.openSheet === name && (
         <DateSheet
           title={field.label}
           value={value}
           hasShortcuts={name !== 'manualDate'}
           onSelect={selectDate}
-          onClose={() => form.setOpenDateField(null)}
+          onClose={() => form.setOpenSheet(null)}
         />
       )}
     </>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { UncoveredStoreNotice } from '@/components/policies/UncoveredStoreNotice';
+import { UncoveredStoreLink } from '@/components/policies/UncoveredStoreLink';
 import { Pill, PillGroup } from '@/components/ui/Pill';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { ReceiptForm } from '@/hooks/useReceiptForm';
@@ -25,7 +25,7 @@ export function DeadlineOptions({ form }: { form: ReceiptForm }) {
     <>
       {isUncovered && (
         <>
-          <UncoveredStoreNotice merchant={values.merchant} />
+          <UncoveredStoreLink merchant={values.merchant} />
           <SegmentedControl
             options={[
               { value: false, label: t('review.keepUnknown') },

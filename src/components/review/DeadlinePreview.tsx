@@ -12,23 +12,39 @@ import type { ReceiptForm } from '@/hooks/useReceiptForm';
 import { useToday } from '@/hooks/useToday';
 import { resolveReceiptState } from '@/lib/deadlines/receiptState';
 
-/** The deadline that saving would give, with a button for the date that it still needs. */
-export function DeadlinePreview({ form: { draft, evaluation, setOpenDateField } }: { form: ReceiptForm }) {
+/** The deadline that saving would give. If a value is missing, it names it, with a button that fills it in. */
+export function DeadlinePreview({ form }: { form: ReceiptForm }) {
   const { t } = useTranslation();
-  const { describeLaterDeadline } = useDeadlineTexts();
+  const { describeLaterDeadline, describeDaysLeft } = useDeadlineTexts();
+  const { draft, evaluation, values } = form;
   const items = evaluation.items.map((item) => ({ ...item, status: 'open' as const }));
   const state = resolveReceiptState({ status: 'open', deadline: evaluation.deadline, items }, useToday());
-  const { missingStartDate } = state;
+  const { missingStartDate, daysLeft } = state;
+  const isPolicyMissing = state.displayStatus === 'unknown' && values.manualMode === 'none';
 
   const describeState = () => {
     if (missingStartDate) return t(`deadline.missingReason.${missingStartDate}`);
+    if (isPolicyMissing) return draft.merchant ? t('deadline.missingReason.policy') : null;
     if (draft.manualDeadline) return t('reasoning.manual');
-    if (state.daysLeft === null || state.daysLeft < 0) return null;
-    const timeLeft =
-      state.daysLeft === 0 ? t('deadline.closesToday') : t('deadline.daysLeft', { count: state.daysLeft });
-    return describeLaterDeadline(state) ?? timeLeft;
+    if (daysLeft === null || daysLeft < 0) return null;
+    return describeLaterDeadline(state) ?? describeDaysLeft(daysLeft);
   };
+
+  const getFillAction = () => {
+    if (missingStartDate) {
+      return {
+        label: t(`deadline.missing.${missingStartDate}`),
+        onPress: () => form.setOpenSheet(missingStartDate),
+      };
+    }
+    if (!isPolicyMissing) return null;
+    return draft.merchant
+      ? { label: t('deadline.missing.policy'), onPress: form.enableManualDeadline }
+      : { label: t('review.addStore'), onPress: () => form.setOpenSheet('merchant') };
+  };
+
   const description = describeState();
+  const fillAction = getFillAction();
 
   return (
     <Card style={styles.card}>
@@ -43,13 +59,9 @@ export function DeadlinePreview({ form: { draft, evaluation, setOpenDateField } 
           )}
         </View>
       </View>
-      {missingStartDate && (
+      {fillAction && (
         <PillGroup>
-          <Pill
-            icon="calendar-outline"
-            label={t(`deadline.missing.${missingStartDate}`)}
-            onPress={() => setOpenDateField(missingStartDate)}
-          />
+          <Pill icon="add" {...fillAction} />
         </PillGroup>
       )}
     </Card>

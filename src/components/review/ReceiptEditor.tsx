@@ -59,8 +59,10 @@ export function ReceiptEditor({ initialDraft, scan, initialMissingValue, onSaved
 
   const submitForm = () => {
     Keyboard.dismiss();
-    return form.submit(saveDraft, () => {
-      scrollView.current?.scrollTo({ y: 0 });
+    return form.submit(saveDraft, (fieldNames) => {
+      // The card is the only field below the items.
+      if (fieldNames.every((name) => name === 'cardText')) scrollView.current?.scrollToEnd();
+      else scrollView.current?.scrollTo({ y: 0 });
       showToast({ kind: 'problem', message: t('review.fixErrors') });
     });
   };
@@ -74,16 +76,16 @@ export function ReceiptEditor({ initialDraft, scan, initialMissingValue, onSaved
       }
     >
       <DeadlinePreview form={form} />
-      <PhotoNotice photo={latestPhoto} />
-      <StoreField form={form} parsed={parsed} />
-      <PurchaseFields form={form} parsed={parsed} />
-      <DeadlineOptions form={form} />
       <PrintedReturnNotices
         policy={form.policy}
         draft={form.draft}
         shouldListApplied
         onEdit={form.editDraft}
       />
+      <PhotoNotice photo={latestPhoto} />
+      <StoreField form={form} parsed={parsed} />
+      <PurchaseFields form={form} parsed={parsed} />
+      <DeadlineOptions form={form} />
       <ItemsEditor form={form} isScanned={parsed !== null} />
       <CardField form={form} />
       <PhotosEditor form={form} onPhotoScanned={setLatestPhoto} />

@@ -15,7 +15,6 @@ import { type StoreChoice, StoreSheet } from './StoreSheet';
 export function StoreField({ form, parsed }: { form: ReceiptForm; parsed: ParsedReceipt | null }) {
   const { t } = useTranslation();
   const environment = useDraftEnvironment();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [hasChosenStore, setHasChosenStore] = useState(false);
   const { merchant } = form.values;
   const { catalog } = environment;
@@ -26,7 +25,7 @@ export function StoreField({ form, parsed }: { form: ReceiptForm; parsed: Parsed
       : matchPolicies(catalog, merchant);
 
   const chooseStore = (store: StoreChoice) => {
-    setIsSheetOpen(false);
+    form.setOpenSheet(null);
     setHasChosenStore(true);
     form.editDraft((draft) => applyStore(draft, store, environment));
   };
@@ -44,7 +43,7 @@ export function StoreField({ form, parsed }: { form: ReceiptForm; parsed: Parsed
         chip={merchant ? policyChip : undefined}
         error={form.getError('merchant')}
         warning={parsed && !merchant ? t('review.notRead') : undefined}
-        onPress={() => setIsSheetOpen(true)}
+        onPress={() => form.setOpenSheet('merchant')}
       />
       {!form.policy && candidates.length > 0 && (
         <Notice
@@ -63,11 +62,11 @@ export function StoreField({ form, parsed }: { form: ReceiptForm; parsed: Parsed
           </PillGroup>
         </Notice>
       )}
-      {isSheetOpen && (
+      {form.openSheet === 'merchant' && (
         <StoreSheet
           initialQuery={form.policy ? '' : merchant}
           onChoose={chooseStore}
-          onClose={() => setIsSheetOpen(false)}
+          onClose={() => form.setOpenSheet(null)}
         />
       )}
     </>

@@ -1,4 +1,4 @@
-import { type PropsWithChildren, useRef } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, {
   SwipeDirection,
@@ -20,7 +20,9 @@ interface SwipeAction {
   tone: Tone;
 }
 
-interface SwipeActionsProps extends PropsWithChildren {
+interface SwipeActionsProps {
+  /** The release that ends a swipe is not a press, so the child ignores presses while `isSwiping`. */
+  children: (isSwiping: boolean) => ReactNode;
   isEnabled: boolean;
   leading: SwipeAction;
   trailing: SwipeAction;
@@ -43,6 +45,7 @@ function ActionPanel({ label, icon, tone }: SwipeAction) {
 export function SwipeActions({ isEnabled, leading, trailing, onSwipe, children }: SwipeActionsProps) {
   const { colors } = useTheme();
   const swipeable = useRef<SwipeableMethods>(null);
+  const [isSwiping, setIsSwiping] = useState(false);
   return (
     <Swipeable
       ref={swipeable}
@@ -54,12 +57,14 @@ export function SwipeActions({ isEnabled, leading, trailing, onSwipe, children }
       renderLeftActions={() => <ActionPanel {...leading} />}
       renderRightActions={() => <ActionPanel {...trailing} />}
       childrenContainerStyle={{ backgroundColor: colors.surface }}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableWillOpen={(direction) => {
         swipeable.current?.close();
         onSwipe(direction === SwipeDirection.RIGHT ? 'leading' : 'trailing');
       }}
     >
-      {children}
+      {children(isSwiping)}
     </Swipeable>
   );
 }

@@ -20,7 +20,8 @@ export const detail = {
   deleteConfirm: 'Delete',
   deleted: 'Receipt deleted',
   shorterWindows: 'Shorter windows at this store',
-  shorterWindowsHint: 'Is anything here one of these? Tap it to move the deadline.',
+  shorterWindowsNote: 'Some products have a shorter window, listed below.',
+  shorterWindowsHint: 'Bought one of these? Tap it to move the deadline.',
   wholeReceipt: 'The whole receipt',
   deadlineUpdated: 'Deadline updated',
   cautions: {

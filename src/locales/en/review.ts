@@ -7,6 +7,7 @@ export const review = {
   fixErrors: 'Check the fields marked in red',
   notRead: 'Not read from the photo',
   chooseDate: 'Choose date',
+  addStore: 'Add the store',
   chooseStore: 'Choose a store',
   storeSearch: 'Search or type a store name',
   useStoreName: 'Use “{{name}}”',

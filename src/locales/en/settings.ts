@@ -36,7 +36,7 @@ export const policies = {
 export const settings = {
   title: 'Settings',
   reminders: 'Reminders',
-  remindersHint: '7, 3 and 1 day before, and the last day',
+  remindersHint: '7, 3 and 1 day before, and last day',
   reminderTime: 'Time of day',
   notifications: 'Notifications',
   permission: {

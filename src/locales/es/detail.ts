@@ -22,6 +22,7 @@ export const detail: typeof english.detail = {
   deleteConfirm: 'Eliminar',
   deleted: 'Recibo eliminado',
   shorterWindows: 'Plazos más cortos en esta tienda',
+  shorterWindowsNote: 'Algunos productos tienen menos plazo; los verás más abajo.',
   shorterWindowsHint: '¿Compraste algo de esto? Tócalo para ajustar la fecha límite.',
   wholeReceipt: 'Todo el recibo',
   deadlineUpdated: 'Fecha límite actualizada',

@@ -10,6 +10,7 @@ export const review: typeof english.review = {
   fixErrors: 'Revisa los campos marcados en rojo',
   notRead: 'No se leyó en la foto',
   chooseDate: 'Elegir fecha',
+  addStore: 'Agregar tienda',
   chooseStore: 'Elegir tienda',
   storeSearch: 'Busca o escribe la tienda',
   useStoreName: 'Usar “{{name}}”',

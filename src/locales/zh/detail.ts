@@ -22,6 +22,7 @@ export const detail: typeof english.detail = {
   deleteConfirm: '删除',
   deleted: '小票已删除',
   shorterWindows: '这家商店期限更短的品类',
+  shorterWindowsNote: '部分商品的期限更短，详见下方。',
   shorterWindowsHint: '买的商品属于以下品类？点一下即可调整截止日期。',
   wholeReceipt: '整张小票',
   deadlineUpdated: '截止日期已更新',

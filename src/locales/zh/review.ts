@@ -9,6 +9,7 @@ export const review: typeof english.review = {
   fixErrors: '请检查标红的内容',
   notRead: '未从照片中识别到',
   chooseDate: '选择日期',
+  addStore: '添加商店',
   chooseStore: '选择商店',
   storeSearch: '搜索或输入商店名称',
   useStoreName: '使用“{{name}}”',
