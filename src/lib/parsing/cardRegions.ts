@@ -1,4 +1,5 @@
 import { isIssuedNumber } from './cardNumber';
+import { restoreKeywords } from './keywords';
 import { CELL_SEPARATOR, groupLines } from './rows';
 import { hasGeometry, type LocatedLine } from './textBoxes';
 import type { OcrLine, Region } from './types';
@@ -9,8 +10,9 @@ const MAX_DIGIT_COUNT = 19;
 /** OCR boxes fit the glyphs tightly and can clip them. In text heights. */
 const PADDING = 0.35;
 
-/** Digit groups within one line. A following price, time or date is not one of the groups. */
-const NUMBER = /\d+(?:(?:[ \t–-]{1,4}(?!\d{1,3}[.,:/]\d\d?(?!\d))|\.(?=\d{4}))\d+)*/g;
+/** Digit groups within one line. An adjacent price, time or date is not one of the groups. */
+const NUMBER =
+  /(?<!\d|\d[.,:/](?=\d\d(?!\d)))\d+(?:(?:[ \t–-]{1,4}(?!\d{1,3}[.,:/]\d\d?(?!\d))|\.(?=\d{4}))\d+)*/g;
 const SEPARATORS_ONLY = /^[\s–-]*$/;
 /** A chip's application identifier, such as A0000000031010, is printed beside the card's name. */
 const APPLICATION_ID = /\bA0{5}\d+/g;
@@ -21,26 +23,30 @@ interface DigitSpan {
   lines: OcrLine[];
 }
 
-/** The numbers of a row. One that OCR split over adjacent lines has one span per line. */
-function listNumbers(row: OcrLine[], pattern: (number: string) => string[]): DigitSpan[][] {
+/** The numbers of a row, separators included. One that OCR split over adjacent lines has a part for each line. */
+function listNumbers(row: OcrLine[]): DigitSpan[][] {
   const numbers: DigitSpan[][] = [];
-  let isContinuable = false;
+  let gap = '';
   for (const line of row) {
-    const text = line.text.replace(APPLICATION_ID, 'AID');
+    const text = line.text.normalize('NFKC').replace(APPLICATION_ID, 'AID');
     let endIndex = 0;
     for (const match of text.matchAll(NUMBER)) {
-      const spans = pattern(match[0]).map((digits) => ({ digits, lines: [line] }));
-      const isContinuation =
-        isContinuable && endIndex === 0 && SEPARATORS_ONLY.test(text.slice(0, match.index));
-      if (isContinuation) numbers.at(-1)?.push(...spans);
-      else numbers.push(spans);
+      const part = { digits: match[0], lines: [line] };
+      const previous =
+        endIndex === 0 && SEPARATORS_ONLY.test(gap + text.slice(0, match.index)) && numbers.at(-1);
+      if (previous) previous.push(part);
+      else numbers.push([part]);
       endIndex = match.index + match[0].length;
+      gap = '';
     }
-    isContinuable &&= endIndex === 0;
-    isContinuable = (isContinuable || endIndex > 0) && SEPARATORS_ONLY.test(text.slice(endIndex));
+    gap += text.slice(endIndex);
   }
   return numbers;
 }
+
+const splitGroups = ({ digits, lines }: DigitSpan) =>
+  digits.split(/\D+/).map((group) => ({ digits: group, lines }));
+const removeSeparators = ({ digits, lines }: DigitSpan) => ({ digits: digits.replace(/\D/g, ''), lines });
 
 /** Every sequence of adjacent `spans` that has the length of a card number. */
 function joinSpans(spans: DigitSpan[]): DigitSpan[] {
@@ -56,18 +62,20 @@ function joinSpans(spans: DigitSpan[]): DigitSpan[] {
   });
 }
 
+function namesPaymentCard(row: OcrLine[]): boolean {
+  const text = restoreKeywords(row.map((line) => line.text).join(CELL_SEPARATOR));
+  if (PAYMENT_CARD_NAME.test(text)) return true;
+  return CARD_LABEL.test(text) && !NON_PAYMENT_CARD.test(text) && !STORED_VALUE_CARD.test(text);
+}
+
 function findCardLines(row: OcrLine[]): OcrLine[] {
-  const rowText = row.map((line) => line.text.toUpperCase()).join(CELL_SEPARATOR);
-  const groupedNumbers = listNumbers(row, (number) => number.split(/\D+/));
-  if (
-    PAYMENT_CARD_NAME.test(rowText) ||
-    (CARD_LABEL.test(rowText) && !NON_PAYMENT_CARD.test(rowText) && !STORED_VALUE_CARD.test(rowText))
-  ) {
-    return groupedNumbers.flatMap(joinSpans).flatMap((span) => span.lines);
+  const numbers = listNumbers(row);
+  if (namesPaymentCard(row)) {
+    return numbers.flatMap((parts) => joinSpans(parts.flatMap(splitGroups))).flatMap((span) => span.lines);
   }
   // Four groups out of a longer receipt number can pass the Luhn check by chance, so a line's groups stay together.
-  const wholeNumbers = listNumbers(row, (number) => [number.replace(/\D/g, '')]);
-  return [...wholeNumbers.flatMap(joinSpans), ...groupedNumbers.flat()]
+  return numbers
+    .flatMap((parts) => [...joinSpans(parts.map(removeSeparators)), ...parts.flatMap(splitGroups)])
     .filter((span) => isIssuedNumber(span.digits))
     .flatMap((span) => span.lines);
 }

@@ -20,7 +20,9 @@ const STORE_NUMBER = /(?: ?-)? {0,2}(?:(?:STORE|NO\.?) ?#? ?|# ?)[\d•]+.*$|(?:
 const MISREAD_LETTER = /(?<=[A-Z])[015](?=[A-Z])|(?<=[A-Z]{2})[05](?!\d)|\b0(?=[A-Za-z]{2})/g;
 /** A misread logo, or a branch code, has digits among its letters. */
 const GARBLED_NAME = /[A-Za-z]\d[A-Za-z]|\d[A-Z]?-|^\d+ \d/;
-const EDGE_MARKS = /^[^\p{L}\d]+|[^\p{L}\d.')]+$/gu;
+// Latin with accents, and Chinese, Japanese and Korean.
+const NON_LETTERS = /[^A-Za-zÀ-ɏ\u3040-\ud7af]+/g;
+const EDGE_MARKS = /^[^A-Za-zÀ-ɏ\u3040-\ud7af\d]+|[^A-Za-zÀ-ɏ\u3040-\ud7af\d.')]{1,40}$/g;
 
 export function isLocationRow({ upperText }: ReceiptRow): boolean {
   return STREET_ADDRESS.test(upperText) || CITY.test(upperText) || PHONE_NUMBER.test(upperText);
@@ -51,7 +53,7 @@ function cleanName(text: string): string | null {
     .replace(EDGE_MARKS, '')
     .replace(/ {2}/g, ' ')
     .replace(MISREAD_LETTER, convertToLetters);
-  const letterCount = name.match(/\p{L}/gu)?.length ?? 0;
+  const letterCount = name.replace(NON_LETTERS, '').length;
   const isReadable =
     letterCount >= 3 && letterCount >= 0.6 * name.replace(/ /g, '').length && !/[/\\|<>{}=~]{2}/.test(name);
   return isReadable ? name.slice(0, MAX_NAME_LENGTH) : null;

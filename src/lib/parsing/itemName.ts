@@ -17,17 +17,14 @@ const NON_NAME_PARTS = [
   /(?:\b\d{1,3} ?[@xX] ?| {2}\d{1,3} {1,2}| )\$?\d{0,5}\.\d\d(?: ?(?:ea|EA|each))? {0,2}$/,
 ];
 /** Cells after the name that hold a flag, a quantity or a produce code. */
-const TRAILING_CELLS = /(?: {2}(?:[A-Za-z]{1,2}|TFP|\d{1,4}|\W{1,2})){1,4}$| [FNTX]$/;
-const EDGE_MARKS = /^[^\p{L}\d$]{1,20}|[\s*:,$-]{1,20}$/gu;
+const TRAILING_CELLS = /(?: {2}(?:[A-Za-z]{1,2}|TFP|\d{1,4}|\W{1,2})){1,4}$| [FNT]$/;
+/** The last alternative is any Chinese, Japanese or Korean character. */
+const NAME_WORD = /[A-Z]{3}|[A-Z]{2} [A-Z]{2}|[A-Z]&[A-Z]|^[A-Z]{2} ?\d|\bTV\b|\bRX\b|[\u3040-\ud7af]/;
+const EDGE_MARKS = /^[\s!-#%-/:-@[-`{-~]{1,20}|[\s*:,$-]{1,20}$/g;
 
 /** Whether `text` holds a word besides codes, quantities and units. */
 export function hasNameWord(text: string): boolean {
-  return /[A-Z]{3}|[A-Z]{2} [A-Z]{2}|[A-Z]&[A-Z]|\bTV\b|\bRX\b|[^\0-\u2fff]/.test(
-    text
-      .toUpperCase()
-      .replace(/(?<=\d)(?=[A-Z])/g, ' ')
-      .replace(QUANTITY_WORDS, '#'),
-  );
+  return NAME_WORD.test(text.toUpperCase().replace(QUANTITY_WORDS, '#'));
 }
 
 /** `maskedText` is the part of a row before its price. */

@@ -27,32 +27,65 @@ const PRODUCT_CODE = /•|\b\d{4}-\d{3}-\d{3}\b/;
 const LEADING_CODE = /^(?:•|\d{4}-\d{3}-\d{3})[•\d-]* .*[A-Za-z]{2}/;
 /** Best Buy prints an item number, a model number and the price, and the description below them. */
 const ITEM_AND_MODEL_NUMBER = /^•[•\d]{6} {1,2}(?=\S*\d)\S{4,} *$/;
-const UNIT_PRICE_PREFIX = /(?:[@/]|TARE ?=|\b(?:FOR|AT|X)) {0,2}$|^[\d.]{1,6} ?[LI1]B\b[^.]*$/i;
+const UNIT_PRICE_PREFIX = /(?:[@/]|TARE ?=|\b\d{1,2} ?(?:FOR|AT|X)) {0,2}$|^[\d.]{1,6} ?[LI1]B\b[^.]*$/i;
 const SENTENCE = / [a-z]+ [a-z]+[.!]$/;
 const PRICE_HEADINGS = / PRICE YOU PAY$/i;
 const HAS_AMOUNT = /\d\.\d\d/;
 
-const isDepartmentRow = (row: ReceiptRow) => isDepartmentLabel(row.label.replace(PRICE_HEADINGS, ''));
+/** What an unpriced row is to the items around it. Any `other` row separates a name from a later price. */
+type TextRole = 'name' | 'department' | 'transaction' | 'attribute' | 'other';
 
-function isNameRow(row: ReceiptRow | undefined): row is ReceiptRow {
-  return (
-    row?.amount === null &&
-    row.kind === 'other' &&
-    hasNameWord(row.text) &&
-    !SENTENCE.test(row.text) &&
-    !COLUMN_HEADING.test(row.label) &&
-    !TRANSACTION_ROW.test(row.upperText) &&
-    !ITEM_ATTRIBUTE.test(row.upperText) &&
-    !isDepartmentRow(row)
-  );
+function getTextRole(row: ReceiptRow): TextRole {
+  if (isDepartmentLabel(row.label.replace(PRICE_HEADINGS, ''))) return 'department';
+  if (row.kind !== 'other' && !COLUMN_HEADING.test(row.label)) return 'attribute';
+  if (ITEM_ATTRIBUTE.test(row.upperText)) return 'attribute';
+  if (TRANSACTION_ROW.test(row.upperText)) return 'transaction';
+  if (!hasNameWord(row.text)) return 'attribute';
+  return SENTENCE.test(row.text) || COLUMN_HEADING.test(row.label) ? 'other' : 'name';
 }
 
-/** The rows above a price without a name that name its item. */
-function selectNameIndexes(rows: ReceiptRow[], pendingIndexes: number[], priceRow: ReceiptRow): number[] {
-  const codedIndex = pendingIndexes.findLast((index) => LEADING_CODE.test(rows[index]?.maskedText ?? ''));
+/** Of the name rows above a price, those that name its item. */
+function selectNameIndexes(rows: ReceiptRow[], nameIndexes: number[], priceRow: ReceiptRow): number[] {
+  const codedIndex = nameIndexes.findLast((index) => LEADING_CODE.test(rows[index]?.maskedText ?? ''));
   if (codedIndex !== undefined) return [codedIndex];
   const isTitle = /^\$|^QTY/.test(priceRow.upperText);
-  return pendingIndexes.slice(isTitle ? -MAX_TITLE_ROW_COUNT : -1);
+  return nameIndexes.slice(isTitle ? -MAX_TITLE_ROW_COUNT : -1);
+}
+
+/** An item's name, and the first and last of the rows that hold it and the price. */
+interface NameReading {
+  name: string;
+  startIndex: number;
+  lastIndex: number;
+  isNamedInRow: boolean;
+}
+
+/** Looks for the name on the row at `index`, then above it, then below it. Null if the amount is not an item's. */
+function readName(
+  rows: ReceiptRow[],
+  index: number,
+  nameIndexes: number[],
+  previous?: ItemRow,
+): NameReading | null {
+  const [row, nextRow] = [rows[index]!, rows[index + 1]];
+  const prefix = row.maskedText.slice(0, row.amount?.startIndex);
+  if (UNIT_PRICE_PREFIX.test(prefix)) return null;
+  const reading = { name: cleanItemName(prefix), startIndex: index, lastIndex: index, isNamedInRow: false };
+  const isModelNumber = ITEM_AND_MODEL_NUMBER.test(prefix);
+  if (hasNameWord(reading.name) && !isModelNumber) return { ...reading, isNamedInRow: true };
+
+  const indexesAbove = isModelNumber ? [] : selectNameIndexes(rows, nameIndexes, row);
+  if (indexesAbove[0] !== undefined) {
+    const title = indexesAbove.map((nameIndex) => cleanItemName(rows[nameIndex]?.maskedText ?? '')).join(' ');
+    return { ...reading, name: cleanItemName(title), startIndex: indexesAbove[0] };
+  }
+  const hasCode = PRODUCT_CODE.test(prefix);
+  const canBeNamedBelow = isModelNumber || ((hasCode || HAS_AMOUNT.test(prefix)) && !previous?.isNamedInRow);
+  if (canBeNamedBelow && nextRow?.amount === null && getTextRole(nextRow) === 'name') {
+    return { ...reading, name: cleanItemName(nextRow.maskedText), lastIndex: index + 1 };
+  }
+  if (!hasCode && !row.amount?.hasFlag) return null;
+  return { ...reading, name: reading.name || `#${prefix.replace(/\D/g, '').slice(-4)}` };
 }
 
 function removeVoidedItem(items: ItemRow[], cents: number) {
@@ -60,62 +93,33 @@ function removeVoidedItem(items: ItemRow[], cents: number) {
   if (index >= 0) items.splice(index, 1);
 }
 
-/** The priced rows from `startIndex` to `endIndex`, each with the name from its own row, above it or below it. */
+/** The items in the rows from `startIndex` up to `endIndex`. */
 export function listItemRows(rows: ReceiptRow[], startIndex: number, endIndex: number): ItemRow[] {
   const items: ItemRow[] = [];
   let department: string | null = null;
-  let pendingIndexes: number[] = [];
-  const getName = (index: number) => cleanItemName(rows[index]?.maskedText ?? '');
+  let nameIndexes: number[] = [];
 
   for (let index = startIndex; index < endIndex; index++) {
     const row = rows[index]!;
     const { amount } = row;
     if (!amount) {
-      if (isDepartmentRow(row) && index > 0) department = getName(index).replace(PRICE_HEADINGS, '');
-      if (items.length === 0 && TRANSACTION_ROW.test(row.upperText)) department = null;
-      if (isNameRow(row) && index > 0) pendingIndexes.push(index);
-      else if (
-        row.label !== '' &&
-        row.kind === 'other' &&
-        hasNameWord(row.text) &&
-        !ITEM_ATTRIBUTE.test(row.upperText)
-      ) {
-        pendingIndexes = [];
-      }
-      continue;
+      // The first row is the store's name.
+      const role = index === 0 ? 'other' : getTextRole(row);
+      if (role === 'name') nameIndexes.push(index);
+      else if (role !== 'attribute') nameIndexes = [];
+      if (role === 'department') department = cleanItemName(row.maskedText).replace(PRICE_HEADINGS, '');
+      else if (role === 'transaction' && items.length === 0) department = null;
+    } else if (amount.isNegative) {
+      if (VOID_MARK.test(`${rows[index - 1]?.upperText} ${row.upperText}`))
+        removeVoidedItem(items, amount.cents);
+    } else if (row.kind === 'other') {
+      const reading = readName(rows, index, nameIndexes, items.at(-1));
+      if (!reading) continue;
+      const { lastIndex, ...item } = reading;
+      items.push({ ...item, amount, department, priceIndex: index });
+      nameIndexes = [];
+      index = lastIndex;
     }
-    if (amount.isNegative && VOID_MARK.test(`${rows[index - 1]?.upperText} ${row.upperText}`)) {
-      removeVoidedItem(items, amount.cents);
-    }
-    const prefix = row.maskedText.slice(0, amount.startIndex);
-
-    if (amount.isNegative || row.kind !== 'other' || UNIT_PRICE_PREFIX.test(prefix)) continue;
-
-    const item = { amount, department, startIndex: index, priceIndex: index, isNamedInRow: false };
-    const nameIndexes = selectNameIndexes(rows, pendingIndexes, row);
-    const hasCode = PRODUCT_CODE.test(prefix);
-    const ownName = cleanItemName(prefix);
-    const isModelNumber = ITEM_AND_MODEL_NUMBER.test(prefix) && isNameRow(rows[index + 1]);
-    if (hasNameWord(ownName) && !isModelNumber) {
-      items.push({ ...item, name: ownName, isNamedInRow: true });
-    } else if (nameIndexes[0] !== undefined && !isModelNumber) {
-      items.push({
-        ...item,
-        name: cleanItemName(nameIndexes.map(getName).join(' ')),
-        startIndex: nameIndexes[0],
-      });
-    } else if (
-      (hasCode || HAS_AMOUNT.test(prefix)) &&
-      isNameRow(rows[index + 1]) &&
-      !items.at(-1)?.isNamedInRow
-    ) {
-      items.push({ ...item, name: getName(++index) });
-    } else if (isModelNumber) {
-      items.push({ ...item, name: getName(++index) });
-    } else if (hasCode || amount.hasFlag) {
-      items.push({ ...item, name: ownName || `#${prefix.replace(/\D/g, '').slice(-4)}` });
-    }
-    pendingIndexes = [];
   }
   return items;
 }

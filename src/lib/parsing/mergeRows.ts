@@ -72,8 +72,8 @@ function findOverlap(earlier: Row[], later: Row[]): [number, number][] {
     } else if (getScore(i - 1, j) >= getScore(i, j - 1)) i--;
     else j--;
   }
-  // Rows at the edge of a photo are often cut, so two matches are enough even beside mismatches.
-  return score >= SCORES.minimum || (pairs.length > 1 && score > 0) ? pairs : [];
+  // Rows at the edge of a photo are often cut, so two matches are enough with a mismatch on each side.
+  return score >= (pairs.length > 1 ? SCORES.minimum + SCORES.mismatch : SCORES.minimum) ? pairs : [];
 }
 
 /** Two readings of the same stretch of paper: the earlier one, plus what only the later one shows. */

@@ -8,6 +8,8 @@ import { ROW_KIND_PATTERNS, type RowKind } from './vocabulary/rowKinds';
 const MAX_ROW_LENGTH = 240;
 /** No longer label names a sum or a tender. */
 const MAX_LABEL_LENGTH = 48;
+/** Without an amount, a longer row is a sentence. */
+const MAX_BARE_LABEL_LENGTH = 20;
 
 export interface ReceiptRow {
   /** Unmasked: it must not reach a result. */
@@ -82,7 +84,7 @@ function createRow(text: string, maskedText: string): ReceiptRow {
   const label = getLabel(labelText);
   const kind = amount
     ? classifyPricedRow(classifyLabel(label), upperText, labelText, amount)
-    : classifyLabel(label);
+    : classifyLabel(label.length > MAX_BARE_LABEL_LENGTH ? '' : label);
   return { text, maskedText, upperText, label, amount, kind };
 }
 

@@ -12,6 +12,7 @@ export interface BoxPair {
 /** Boxes are compared with this many neighbors only, which keeps the cost linear. */
 export const NEIGHBOR_COUNT = 12;
 /** A box that is steeper than this is a stamp or text on the back of the paper. */
+
 const MAX_SLOPE = 0.5;
 
 const MAX_CORRECTION = 0.12;
@@ -23,14 +24,15 @@ const CORRECTION_COST = 1.5;
 const STEP_COST = 0.25;
 const PRIOR_SCORES = CORRECTIONS.map((correction) => -CORRECTION_COST * Math.abs(correction));
 
-/** Paper curls, so the slope is averaged over the boxes around `index`, long ones counting most. */
+/** Paper curls, so the slope is averaged over the boxes around `index`, long and near ones counting most. */
 function measureSlope(boxes: TextBox[], box: TextBox, index: number): number {
   let slopeSum = 0;
   let weightSum = 0;
   for (const other of boxes.slice(Math.max(0, index - NEIGHBOR_COUNT), index + NEIGHBOR_COUNT)) {
     if (Math.abs(other.slope) > MAX_SLOPE) continue;
-    const distance = (other.centerY - box.centerY) / (3 * box.height);
-    const weight = (other.right - other.left) ** 2 / (1 + distance ** 2);
+    const dy = (other.centerY - box.centerY) / (3 * box.height);
+    const dx = (other.centerX - box.centerX) / (4 * box.height);
+    const weight = (other.right - other.left) ** 2 / ((1 + dy * dy) * (1 + dx * dx));
     slopeSum += other.slope * weight;
     weightSum += weight;
   }
@@ -40,9 +42,9 @@ function measureSlope(boxes: TextBox[], box: TextBox, index: number): number {
 /** For each box and each correction, how well the box's pairs line up under the corrected slope. */
 function scoreCorrections(slopes: number[], pairs: BoxPair[]): number[][] {
   const scores = slopes.map(() => [...PRIOR_SCORES]);
-  for (const { first, dx, dy } of pairs) {
+  for (const { first, second, dx, dy } of pairs) {
     const boxScores = scores[first]!;
-    const offset = dy - slopes[first]! * dx;
+    const offset = dy - ((slopes[first]! + slopes[second]!) / 2) * dx;
     if (Math.abs(offset) > ALIGNMENT_TOLERANCE + MAX_CORRECTION * Math.abs(dx)) continue;
     for (let index = 0; index < CORRECTIONS.length; index++) {
       const error = (offset - CORRECTIONS[index]! * dx) / ALIGNMENT_TOLERANCE;
