@@ -15,9 +15,11 @@ export interface Amount {
 /** Only the end of a row is searched, which bounds the cost of the patterns below. */
 const TAIL_LENGTH = 36;
 
-const PREFIX = String.raw`(?<![\d.,•])(?<sign>-(?=[$\d.])|- (?=\$)|\((?=[$\d.,]+\)))?(?:(?:USD ?)?[$] {0,2}-?|(?<= )[Ss](?=\d))?`;
+/** A minus sign or an opening parenthesis, then a dollar sign, which OCR may read as S. */
+const PREFIX = String.raw`(?<![\d.,•])(?<sign>(?<![\w-])-(?=[$\d.])|- (?=\$)|\((?=[$\d.,]+\)))?(?:(?:USD ?)?[$] {0,2}-?|(?<= )[Ss](?=\d))?`;
+/** The dollars: with thousands separators, plain, with letters for digits, or absent as in ".60". */
 const UNITS = String.raw`(?<units>\d{1,3}(?:[,.]\d{3}){1,2}|\d{1,7}|(?<![A-Za-z])[\dOBIl]{1,3}|(?<![A-Za-z]))`;
-/** A flag is up to three letters or marks. OCR reads the flags O and T as 0, 1 and 7. */
+/** A trailing minus sign and tax flags. A flag is up to three letters or marks. OCR reads the flags O and T as 0, 1 and 7. */
 const SUFFIX = String.raw`(?<minus> ?-)?(?<flags>[017](?=$| )|[ ]{0,2}[^\w\s/%@]{1,2})?(?<words>(?: {0,2}(?:[A-Za-z]{1,3}\d?(?![A-Za-z])|SALE)| {1,2}(?:\d|[^\w\s/%@]{1,2})|(?<=-)\d){0,2})$`;
 
 const DECIMAL_AMOUNT = new RegExp(

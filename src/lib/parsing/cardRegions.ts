@@ -7,6 +7,8 @@ import { CARD_LABEL, NON_PAYMENT_CARD, PAYMENT_CARD_NAME, STORED_VALUE_CARD } fr
 
 const MIN_DIGIT_COUNT = 13;
 const MAX_DIGIT_COUNT = 19;
+/** More digit groups than fit on a printed row. */
+const MAX_SPAN_COUNT = 100;
 /** OCR boxes fit the glyphs tightly and can clip them. In text heights. */
 const PADDING = 0.35;
 
@@ -50,7 +52,7 @@ const removeSeparators = ({ digits, lines }: DigitSpan) => ({ digits: digits.rep
 
 /** Every sequence of adjacent `spans` that has the length of a card number. */
 function joinSpans(spans: DigitSpan[]): DigitSpan[] {
-  return spans.flatMap((_, start) => {
+  return spans.slice(0, MAX_SPAN_COUNT).flatMap((_, start) => {
     const sequences: DigitSpan[] = [];
     let joined: DigitSpan = { digits: '', lines: [] };
     for (const span of spans.slice(start, start + MAX_DIGIT_COUNT)) {

@@ -90,7 +90,8 @@ function classifyMention(
   if (LAST_DAY_LABEL.test(label)) {
     // Target prints "EXPIRES" with the last day for returns directly after the timestamp.
     const followsTimestamp = previousRole === 'timestamp' && label.endsWith('EXPIRES');
-    if (followsTimestamp || isAboutReturns(context)) return 'returnBy';
+    const isOffer = (suffix.split('.')[0] ?? '').search(OFFER_WORD) >= 0;
+    if (followsTimestamp || (isAboutReturns(context) && !isOffer)) return 'returnBy';
     if (isLabelInRow && !hasTime) return 'unrelated';
   }
   if (!hasTime && (isInTable || LAST_DAY_SUFFIX.test(suffix))) return 'returnBy';

@@ -59,7 +59,7 @@ function cleanName(text: string): string | null {
   return isReadable ? name.slice(0, MAX_NAME_LENGTH) : null;
 }
 
-export interface HeaderName {
+interface HeaderName {
   name: string;
   rowIndex: number;
 }

@@ -28,6 +28,8 @@ const LEADING_CODE = /^(?:•|\d{4}-\d{3}-\d{3})[•\d-]* .*[A-Za-z]{2}/;
 /** Best Buy prints an item number, a model number and the price, and the description below them. */
 const ITEM_AND_MODEL_NUMBER = /^•[•\d]{6} {1,2}(?=\S*\d)\S{4,} *$/;
 const UNIT_PRICE_PREFIX = /(?:[@/]|TARE ?=|\b\d{1,2} ?(?:FOR|AT|X)) {0,2}$|^[\d.]{1,6} ?[LI1]B\b[^.]*$/i;
+/** An order list prints the order's date beside its total. */
+const DATE_PREFIX = /^[A-Z]{3,9}\.? \d\d?, 20\d\d *$/i;
 const SENTENCE = / [a-z]+ [a-z]+[.!]$/;
 const PRICE_HEADINGS = / PRICE YOU PAY$/i;
 const HAS_AMOUNT = /\d\.\d\d/;
@@ -69,7 +71,7 @@ function readName(
 ): NameReading | null {
   const [row, nextRow] = [rows[index]!, rows[index + 1]];
   const prefix = row.maskedText.slice(0, row.amount?.startIndex);
-  if (UNIT_PRICE_PREFIX.test(prefix)) return null;
+  if (UNIT_PRICE_PREFIX.test(prefix) || DATE_PREFIX.test(prefix)) return null;
   const reading = { name: cleanItemName(prefix), startIndex: index, lastIndex: index, isNamedInRow: false };
   const isModelNumber = ITEM_AND_MODEL_NUMBER.test(prefix);
   if (hasNameWord(reading.name) && !isModelNumber) return { ...reading, isNamedInRow: true };

@@ -60,6 +60,7 @@ describe('amounts that are not items', () => {
     'Club 25% off $24.00',
     'Sales Tax  1.26',
     'YOU SAVED  6.00',
+    'December 28, 2026  $21.99',
   ])('skips %j', (row) => {
     expect(readItems('BOX KITE  18.00', row)).toEqual([['BOX KITE', 1800]]);
   });
@@ -92,15 +93,16 @@ it('gives each item the department heading above it', () => {
 });
 
 describe('final sale', () => {
-  it.each([[['JEANS FINAL SALE  40.00']], [['JEANS  40.00', '** FINAL SALE **']]])(
-    'marks only the item of %j',
-    (rows) => {
-      expect(parseItems(...rows, 'TEE  9.00')).toMatchObject([
-        { name: 'JEANS', isFinalSale: true },
-        { name: 'TEE', isFinalSale: false },
-      ]);
-    },
-  );
+  it.each([
+    [['JEANS FINAL SALE  40.00']],
+    [['JEANS  40.00 FINAL SALE']],
+    [['JEANS  40.00', '** FINAL SALE **']],
+  ])('marks only the item of %j', (rows) => {
+    expect(parseItems(...rows, 'TEE  9.00')).toMatchObject([
+      { name: 'JEANS', isFinalSale: true },
+      { name: 'TEE', isFinalSale: false },
+    ]);
+  });
 
   it('is not a general notice', () => {
     expect(parseItems('JEANS  40.00', 'Final sale items cannot be returned')[0].isFinalSale).toBe(false);

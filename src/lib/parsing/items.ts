@@ -2,7 +2,7 @@ import { MAX_ITEM_COUNT } from '@/lib/receipts/limits';
 
 import { type ItemRow, listItemRows } from './itemRows';
 import type { ReceiptRow } from './receiptRows';
-import { COLUMN_HEADING, FINAL_SALE } from './vocabulary/items';
+import { FINAL_SALE } from './vocabulary/items';
 import { LOOSE_TOTAL, type RowKind } from './vocabulary/rowKinds';
 
 export interface LocatedItem extends ItemRow {
@@ -11,16 +11,14 @@ export interface LocatedItem extends ItemRow {
   isFinalSale: boolean;
 }
 
-const SUMMARY_KINDS: RowKind[] = ['subtotal', 'total', 'cash', 'change'];
+const SUMMARY_KINDS: RowKind[] = ['subtotal', 'total', 'cash', 'tender', 'change'];
 /** Without a summary below it, the last item owns this many rows after its price. */
 const TRAILING_ROW_COUNT = 1;
 
 const sumPrices = (items: ItemRow[]) => items.reduce((sum, item) => sum + item.amount.cents, 0);
 
 function isSummaryRow(row: ReceiptRow): boolean {
-  if (row.kind === 'tender') return row.amount !== null;
-  if (SUMMARY_KINDS.includes(row.kind)) return row.amount !== null || /^(?:SUB ?)?TOTAL$/.test(row.label);
-  return false;
+  return SUMMARY_KINDS.includes(row.kind) && (row.amount !== null || /^(?:SUB ?)?TOTAL$/.test(row.label));
 }
 
 /** Card slips and order confirmations print a total above the items, so the first section with an item counts. */
@@ -28,8 +26,7 @@ function findItemSection(rows: ReceiptRow[]): { items: ItemRow[]; endIndex: numb
   let startIndex = 0;
   for (let endIndex = 0; endIndex <= rows.length; endIndex++) {
     const row = rows[endIndex];
-    const isHeading = row?.amount === null && row.label !== 'TOTAL' && COLUMN_HEADING.test(row.label);
-    if (row && (!isSummaryRow(row) || isHeading)) continue;
+    if (row && !isSummaryRow(row)) continue;
     const items = listItemRows(rows, startIndex, endIndex);
     if (items.length > 0) return { items, endIndex };
     startIndex = endIndex + 1;

@@ -26,6 +26,7 @@ describe('a last day', () => {
   it.each([
     ['a coupon', ['Returns need a receipt', '$5 coupon valid thru 01/08/27']],
     ['an offer below a note on returns', ['Returns need a receipt', 'Expires 01/08/27']],
+    ['an invitation to come back', ['Return by 01/08/27 to use your coupon']],
     ['a product category', ['Electronics must be returned by 01/08/27']],
     ['other purchase dates', ['Purchases from 11/1/26 to 11/30/26 may', 'be returned through 01/08/27']],
     ['a past season', ['RETURN BY 01/08/26']],
@@ -59,6 +60,7 @@ describe('a number of days', () => {
     [['Furniture and rugs:', 'returns within 14 days']],
     [['Returns need a receipt', 'Take our survey within 7 days']],
     [['Price adjustments within 14 days']],
+    [['Return within 7 days for 10% off your next purchase']],
     [['Refunds take 5 days to appear']],
     [['Returns without a receipt within 14 days']],
     [['Return within 14 days of delivery']],

@@ -66,6 +66,10 @@ it.each(['Sale 12/09/26  Return by 01/08/27', 'Return by 01/08/27  12/09/26 10:1
   },
 );
 
+it('prefers the order date to the invoice date', () => {
+  expect(parseDates('Order date: 12/09/26', 'Invoice date: 12/11/26').purchaseDate).toBe('2026-12-09');
+});
+
 it('prefers the order date to the time of an email', () => {
   expect(parseDates('Dec 11, 2026 9:41 AM', 'Order placed December 9, 2026').purchaseDate).toBe('2026-12-09');
 });

@@ -6,7 +6,7 @@ import { ROW_KIND_PATTERNS, type RowKind } from './vocabulary/rowKinds';
 
 /** Fields are read from the start of longer rows only, which bounds the cost of every pattern. */
 const MAX_ROW_LENGTH = 240;
-/** No longer label names a sum or a tender. */
+/** A label that is longer than this names no sum or tender. */
 const MAX_LABEL_LENGTH = 48;
 /** Without an amount, a longer row is a sentence. */
 const MAX_BARE_LABEL_LENGTH = 20;
@@ -27,8 +27,8 @@ export interface ReceiptRow {
 const LABEL_WORD = /\b[A-Z]{2,}(?=\d?\b)/g;
 const CODE = /[\d•]{8}/;
 const LEADING_CODE = /^[\d•]{8,14} {1,2}[A-Z]/;
-/** A last cell without digits after a labelled amount. */
-const STRAY_CELL = /(?<=\.\d\d) {2}[^\d/-]{4,24}$/;
+/** A last cell without digits, or a final-sale mark, after a labelled amount. */
+const STRAY_CELL = /(?<=\.\d\d)(?: {2}[^\d/-]{4,24}| \W{0,3}FINAL SALE\W{0,3})$/i;
 const LEADING_AMOUNT = /^\$?\d+\.\d\d(?= +TOTAL PURCHASE)/;
 /** "20% off" at the start of a row or directly before its amount. Elsewhere it can be part of an item's name. */
 const PERCENT_OFF = /^\W{0,2}[\d.]{1,6}%? ?[O0]FF\b|[\d%] ?[O0]FF \$?\d+\.\d\d$/;
@@ -70,12 +70,16 @@ function classifyPricedRow(kind: RowKind, upperText: string, labelText: string, 
   return lastCellKind === 'total' ? 'total' : 'other';
 }
 
+/** In "12.99  Regular Price", the last cell is the label and stays. */
+function removeStrayCell(text: string): string {
+  const rest = text.replace(STRAY_CELL, '');
+  return rest !== text && /[A-Za-z]{3}/.test(rest) ? rest : text;
+}
+
 function createRow(text: string, maskedText: string): ReceiptRow {
   const upperText = restoreKeywords(text);
   const leadingText = LEADING_AMOUNT.exec(upperText)?.[0];
-  const amount = findTrailingAmount(
-    leadingText ?? (/^[\d$]/.test(text) ? text : text.replace(STRAY_CELL, '')),
-  );
+  const amount = findTrailingAmount(leadingText ?? removeStrayCell(text));
   const labelEnd = amount && !leadingText ? amount.startIndex : text.length;
   const labelText =
     upperText.length === text.length

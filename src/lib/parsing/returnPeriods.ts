@@ -6,7 +6,7 @@ import { getSentence, type Sentence } from './sentences';
 import { OFFER_WORD, RETURN_WORD } from './vocabulary/dates';
 import { EXCEPTION, NUMBER_BY_WORD, OTHER_PERIOD, PRODUCT_CATEGORY } from './vocabulary/returnTerms';
 
-export interface ReturnPeriod {
+interface ReturnPeriod {
   dayCount: number;
   rowIndex: number;
   quote: string;
@@ -55,7 +55,7 @@ function isAboutReturns(sentence: Sentence, previousRow: ReceiptRow | undefined)
   const clause = getClause(sentence);
   if (OTHER_PERIOD.test(clause)) return false;
   if (clause.search(RETURN_WORD) >= 0)
-    return clause.search(OFFER_WORD) < 0 || /^\W*(?:RETURNS?|REFUNDS?)\b/.test(clause);
+    return clause.search(OFFER_WORD) < 0 || /^\W*(?:RETURNS|REFUNDS)\b/.test(clause);
   const isUnderHeading = /^(?:\w+ )?RETURNS?(?: POLICY)?$/.test(previousRow?.label ?? '');
   return (sentence.text.search(RETURN_WORD) >= 0 || isUnderHeading) && clause.search(OFFER_WORD) < 0;
 }

@@ -18,12 +18,12 @@ export function hasGeometry(line: OcrLine): line is LocatedLine {
   return line.cornerPoints?.length === 4 && line.cornerPoints.every(({ x, y }) => Number.isFinite(x + y));
 }
 
-export interface WeightedValue {
+interface WeightedValue {
   value: number;
   weight: number;
 }
 
-export function getWeightedMedian(values: WeightedValue[]): number {
+function getWeightedMedian(values: WeightedValue[]): number {
   const sorted = [...values].sort((a, b) => a.value - b.value || a.weight - b.weight);
   let remainingWeight = sorted.reduce((sum, { weight }) => sum + weight, 0) / 2;
   return sorted.find(({ weight }) => (remainingWeight -= weight) <= 0)?.value ?? 0;

@@ -59,6 +59,14 @@ it('includes a tip that was added', () => {
   expect(readTotal('Total  19.26', 'Tip  4.00', 'Total  23.26')).toBe(2326);
 });
 
+it('reads a total of zero', () => {
+  expect(readTotal('COUPON  -18.00', 'TOTAL  0.00')).toBe(0);
+});
+
+it('leaves the total of a refund empty', () => {
+  expect(readTotal('TOTAL  -18.00')).toBeNull();
+});
+
 it('leaves the total empty when the photo ends above it', () => {
   expect(readTotal('ROPE  7.00')).toBeNull();
 });

@@ -37,7 +37,8 @@ function getRowCents(rows: ReceiptRow[], index: number): number | null {
   const amount =
     rows[index]?.amount ??
     [rows[index + 1], rows[index - 1]].find((row) => row?.amount?.startIndex === 0)?.amount;
-  return amount?.cents ?? null;
+  // A negative total is a refund.
+  return !amount || (amount.isNegative && rows[index]?.kind === 'total') ? null : amount.cents;
 }
 
 function listEntries(rows: ReceiptRow[], kind: RowKind): Entry[] {
@@ -70,7 +71,9 @@ function listSums(rows: ReceiptRow[], base: Entry): number[] {
 function collectEvidence(rows: ReceiptRow[], itemSum: Entry): [Evidence, number[]][] {
   const listCents = (kind: RowKind) => listEntries(rows, kind).map((entry) => entry.cents);
   // "Balance due 0.00" follows a payment.
-  const totals = listEntries(rows, 'total').filter((entry, index) => entry.cents > 0 || index === 0);
+  const totals = listEntries(rows, 'total').filter(
+    (entry) => entry.cents > 0 || rows[entry.index]?.label === 'TOTAL',
+  );
   const charged = listEntries(rows, 'charged');
   const totalCents = totals.map((entry) => entry.cents);
   const changeCents = listCents('change')[0] ?? 0;
@@ -109,6 +112,7 @@ export function findTotalCents(rows: ReceiptRow[], itemSum: Entry): number | nul
         scores.set(cents, (scores.get(cents) ?? 0) + EVIDENCE_WEIGHTS[kind]);
     }
   }
+  // A "$" is misread as 3, 4, 5 or 8.
   for (const { cents } of listEntries(rows, 'total')) {
     const withoutSymbol = Number(/^[3458](\d{3,})$/.exec(String(cents))?.[1]);
     const score = scores.get(withoutSymbol) ?? 0;

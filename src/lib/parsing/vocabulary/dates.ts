@@ -20,7 +20,7 @@ export const DATE_FILLER =
 // Each label below is tested against the text that ends directly before a date.
 
 export const PURCHASE_LABEL =
-  /(?:(?:ORDER|PURCHASE|SALE|TRANS(?:ACTION)?|INVOICE|RECEIPT|BUS\.?|PAYMENT) ?DATE|DATE (?:OF (?:PURCHASE|SALE|ORDER)|ORDERED|PLACED)|PLACED|ORDERED|PURCHASED|SOLD|PAID)(?: ON)?$/;
+  /(?:(?:ORDER|PURCHASE|SALE|TRANS(?:ACTION)?|RECEIPT|BUS\.?) ?DATE|DATE (?:OF (?:PURCHASE|SALE|ORDER)|ORDERED|PLACED)|PLACED|ORDERED|PURCHASED|SOLD|PAID)(?: ON)?$/;
 
 export const PLAIN_DATE_LABEL = /\bDATE(?: ?\/ ?TIME)?$/;
 

@@ -45,7 +45,7 @@ export const OTHER_CHAIN_NAMES = `
   Food Lion, Forever 21, Fred Meyer, Fry's Electronics, Gelson's, Giant Eagle, Goodwill, Grocery Outlet, H-E-B, H Mart,
   Hannaford, Hard Rock Cafe, Harris Teeter, Hy-Vee, IHOP, In-N-Out, Jack in the Box, Jamba Juice, Jersey Mike's,
   Jimmy John's, Jo-Ann, KFC, King Soopers, Kmart, Little Caesars, McDonald's, Neiman Marcus, Olive Garden,
-  Outback Steakhouse, Panda Express, Panera Bread, Papa John's, Party City, Peet's Coffee, Pizza Hut, Popeyes, Ralphs, 
+  Outback Steakhouse, Panda Express, Panera Bread, Papa John's, Party City, Peet's Coffee, Pizza Hut, Popeyes, Ralphs,
   Red Lobster, Red Robin, Rite Aid, Save Mart, Sears, Shake Shack, ShopRite, Smart & Final, Sprouts Farmers Market,
   Speedway, Starbucks, Stater Bros., Stop & Shop, Subway, Taco Bell, Texas Roadhouse, Total Wine & More, Toys R Us, Trader Joe's,
   Vons, Waffle House, Wegmans, Wendy's, Whataburger, WinCo Foods, Winn-Dixie, Hallmark
