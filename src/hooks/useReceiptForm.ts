@@ -64,7 +64,10 @@ export function useReceiptForm(initialDraft: ReceiptDraft, initialMissingValue?:
     /** Changes only the fields that `edit` changes, so text that is still being typed elsewhere stays. */
     editDraft: (edit: (draft: ReceiptDraft) => ReceiptDraft) => {
       const current = convertFormValues(getValues());
-      setFields(getChangedFormValues(current, edit(current)));
+      const changes = getChangedFormValues(current, edit(current));
+      // A typed total that does not parse is null in the draft, like one that was never entered.
+      const totalText = getValues('totalText');
+      setFields(totalText === '' ? changes : { ...changes, totalText });
     },
     submit: (onValid: (draft: ReceiptDraft) => Promise<void>, onInvalid: (fieldNames: string[]) => void) =>
       handleSubmit(

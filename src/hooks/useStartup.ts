@@ -10,6 +10,7 @@ import { DatabaseVersionError } from '@/lib/storage/migrations';
 
 import { useServices } from './useServices';
 import { applySettings } from './useSettingsStore';
+import { deferTemporaryFileCleanup } from './useTemporaryFileCleanup';
 
 type Startup =
   | { status: 'pending' }
@@ -18,7 +19,7 @@ type Startup =
 
 async function openApp(services: Services): Promise<AppContext> {
   try {
-    const context = await openAppContext(services);
+    const context = await openAppContext(deferTemporaryFileCleanup(services));
     applySettings(await loadSettings(context), services.getDeviceLanguageCodes());
     return context;
   } catch (error) {

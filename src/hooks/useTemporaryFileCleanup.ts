@@ -1,16 +1,33 @@
 import { useEffect } from 'react';
 
-import { useServices } from './useServices';
+import { runAndLogFailure } from '@/lib/receipts/appContext';
+import type { Services } from '@/lib/services/types';
 
-/** Deletes the camera's and the picker's copies when the screen closes, whether or not the user saved. */
-export function useTemporaryFileCleanup() {
-  const services = useServices();
-  useEffect(
-    () => () => {
-      services
-        .clearTemporaryFiles()
-        .catch((error) => services.errorLog.recordError('clearTemporaryFiles', error));
+import { useAppContext } from './useAppContext';
+
+let openDraftCount = 0;
+
+/**
+ * An unsaved draft's photos are temporary files, and a reminder can open another receipt above its screen. The
+ * returned services therefore clear nothing while a draft is open; the last one to close does.
+ */
+export function deferTemporaryFileCleanup(services: Services): Services {
+  return {
+    ...services,
+    async clearTemporaryFiles() {
+      if (openDraftCount === 0) await services.clearTemporaryFiles();
     },
-    [services],
-  );
+  };
+}
+
+/** Keeps the temporary files while the screen is open, and deletes them when it closes, saved or not. */
+export function useTemporaryFileCleanup() {
+  const context = useAppContext();
+  useEffect(() => {
+    openDraftCount += 1;
+    return () => {
+      openDraftCount -= 1;
+      void runAndLogFailure(context, 'clearTemporaryFiles', context.clearTemporaryFiles);
+    };
+  }, [context]);
 }

@@ -1,8 +1,12 @@
 import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 
 import { AppText } from '@/components/ui/AppText';
 import { radius, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
+
+const BRACKET_SIZE = 42;
+const BRACKET_PATH = 'M3 39 V21 a18 18 0 0 1 18 -18 H39';
 
 /** One top-left bracket, rotated into each corner. */
 const CORNERS = [
@@ -18,7 +22,13 @@ export function FramingGuide({ hint }: { hint: string }) {
     <View style={styles.guide}>
       <View style={styles.frame}>
         {CORNERS.map((position, index) => (
-          <View key={index} style={[styles.corner, position, { borderColor: colors.text }]} />
+          <View key={index} style={[styles.corner, position]}>
+            <Svg width={BRACKET_SIZE} height={BRACKET_SIZE} fill="none" strokeLinecap="round">
+              {/* The dark outline keeps the bracket visible over white paper. */}
+              <Path d={BRACKET_PATH} stroke={colors.scrim} strokeWidth={6} />
+              <Path d={BRACKET_PATH} stroke={colors.text} strokeWidth={3} />
+            </Svg>
+          </View>
         ))}
       </View>
       <View style={[styles.hint, { backgroundColor: colors.surfaceRaised }]}>
@@ -33,14 +43,7 @@ export function FramingGuide({ hint }: { hint: string }) {
 const styles = StyleSheet.create({
   guide: { flex: 1, gap: spacing.md, padding: spacing.lg },
   frame: { flex: 1, marginHorizontal: spacing.xl },
-  corner: {
-    position: 'absolute',
-    width: 36,
-    height: 36,
-    borderTopWidth: 3,
-    borderLeftWidth: 3,
-    borderTopLeftRadius: radius.card,
-  },
+  corner: { position: 'absolute' },
   hint: {
     alignSelf: 'center',
     paddingHorizontal: 14,
