@@ -2,9 +2,8 @@ import { createWorker, OEM, PSM, type Line, type Worker } from 'tesseract.js';
 
 import type { OcrLine } from '@/lib/parsing/types';
 
-// Tesseract misreads the digits of a receipt that is narrower than this.
-const MIN_WIDTH_PIXELS = 1000;
-const MAX_SCALE = 2.5;
+// Tesseract misreads the digits of a receipt that is narrower than this. Enlarging a wider one only takes longer.
+const MIN_WIDTH_PIXELS = 700;
 
 let workerPromise: Promise<Worker> | undefined;
 
@@ -19,12 +18,12 @@ async function startWorker(): Promise<Worker> {
   return worker;
 }
 
-async function loadEnlargedImage(uri: string): Promise<{ canvas: OffscreenCanvas; scale: number }> {
+async function loadImage(uri: string): Promise<{ canvas: OffscreenCanvas; scale: number }> {
   const blob = await (await fetch(uri)).blob();
   const { width } = await createImageBitmap(blob);
-  const scale = Math.min(MAX_SCALE, Math.max(1, MIN_WIDTH_PIXELS / width));
+  const scale = width < MIN_WIDTH_PIXELS ? 2 : 1;
   const bitmap = await createImageBitmap(blob, {
-    resizeWidth: Math.round(width * scale),
+    resizeWidth: width * scale,
     resizeQuality: 'high',
   });
   const canvas = new OffscreenCanvas(bitmap.width, bitmap.height);
@@ -48,8 +47,8 @@ function convertLine({ text, bbox: { x0, y0, x1, y1 }, baseline }: Line, scale: 
 }
 
 export async function recognizeLines(uri: string): Promise<OcrLine[]> {
-  const worker = await (workerPromise ??= startWorker());
-  const { canvas, scale } = await loadEnlargedImage(uri);
+  workerPromise ??= startWorker();
+  const [worker, { canvas, scale }] = await Promise.all([workerPromise, loadImage(uri)]);
   const { data } = await worker.recognize(canvas, {}, { blocks: true });
   return (data.blocks ?? [])
     .flatMap((block) => block.paragraphs)
