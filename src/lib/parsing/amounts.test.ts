@@ -26,6 +26,7 @@ it.each(['COUPON  -1.00', 'COUPON  1.00-', 'COUPON  ($1.00)', 'COUPON  -$1.00', 
 
 it.each([
   'TEA 18.50 OZ',
+  'TEA 18.507',
   '2 @ $1.59 ea',
   '1.2 lb @ 2.49 /lb',
   'TAX 8.25%',

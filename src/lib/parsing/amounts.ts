@@ -42,7 +42,10 @@ export function findTrailingAmount(text: string): Amount | null {
   if (!match?.groups) return null;
   const { sign, units = '', fraction = '00', minus, flags = '', words = '' } = match.groups;
   if (UNIT_SUFFIX.test(words) || !/\d/.test(units + fraction)) return null;
-  const cents = Number(convertToDigits(units + fraction).replace(/\D/g, ''));
+  // Directly after a name, 12.407 is a misread size such as 12.40Z, not a price with a flag.
+  if (/\d/.test(flags) && /[A-Za-z] $/.test(tail.slice(0, match.index))) return null;
+  const digits = units + fraction;
+  const cents = Number(/\D/.test(digits) ? convertToDigits(digits).replace(/\D/g, '') : digits);
   if (cents > MAX_AMOUNT_CENTS) return null;
   return {
     cents,

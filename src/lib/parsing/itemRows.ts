@@ -72,9 +72,11 @@ function readName(
   const [row, nextRow] = [rows[index]!, rows[index + 1]];
   const prefix = row.maskedText.slice(0, row.amount?.startIndex);
   if (UNIT_PRICE_PREFIX.test(prefix) || DATE_PREFIX.test(prefix)) return null;
-  const reading = { name: cleanItemName(prefix), startIndex: index, lastIndex: index, isNamedInRow: false };
+  const name = cleanItemName(prefix);
   const isModelNumber = ITEM_AND_MODEL_NUMBER.test(prefix);
-  if (hasNameWord(reading.name) && !isModelNumber) return { ...reading, isNamedInRow: true };
+  const isNamedInRow = !isModelNumber && hasNameWord(name);
+  const reading = { name, startIndex: index, lastIndex: index, isNamedInRow };
+  if (isNamedInRow) return reading;
 
   const indexesAbove = isModelNumber ? [] : selectNameIndexes(rows, nameIndexes, row);
   if (indexesAbove[0] !== undefined) {
@@ -87,7 +89,7 @@ function readName(
     return { ...reading, name: cleanItemName(nextRow.maskedText), lastIndex: index + 1 };
   }
   if (!hasCode && !row.amount?.hasFlag) return null;
-  return { ...reading, name: reading.name || `#${prefix.replace(/\D/g, '').slice(-4)}` };
+  return { ...reading, name: name || `#${prefix.replace(/\D/g, '').slice(-4)}` };
 }
 
 function removeVoidedItem(items: ItemRow[], cents: number) {
@@ -117,8 +119,8 @@ export function listItemRows(rows: ReceiptRow[], startIndex: number, endIndex: n
     } else if (row.kind === 'other') {
       const reading = readName(rows, index, nameIndexes, items.at(-1));
       if (!reading) continue;
-      const { lastIndex, ...item } = reading;
-      items.push({ ...item, amount, department, priceIndex: index });
+      const { name, startIndex: itemStart, lastIndex, isNamedInRow } = reading;
+      items.push({ name, amount, department, startIndex: itemStart, priceIndex: index, isNamedInRow });
       nameIndexes = [];
       index = lastIndex;
     }

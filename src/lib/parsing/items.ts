@@ -70,6 +70,6 @@ export function findItems(rows: ReceiptRow[]): LocatedItem[] {
     const lastEndIndex = summaryRow ? section.endIndex : item.priceIndex + 1 + TRAILING_ROW_COUNT;
     const endIndex = items[index + 1]?.startIndex ?? lastEndIndex;
     const isFinalSale = rows.slice(item.startIndex, endIndex).some((row) => FINAL_SALE.test(row.upperText));
-    return { ...item, endIndex, isFinalSale };
+    return Object.assign(item, { endIndex, isFinalSale });
   });
 }
