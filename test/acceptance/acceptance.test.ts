@@ -153,6 +153,8 @@ test('10. scanning and saving succeed in airplane mode without a network request
 
 test('11. in Spanish, the list and the detail screen have Spanish labels and dates', async () => {
   await openSettings(buildDraft());
+  expect(listEnglishTexts()).toContain('Settings');
+
   await pressButton(/^Language/);
   await pressRadio('Español');
   await pressButton('Atrás');

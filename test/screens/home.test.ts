@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 import { openAppContext } from '@/lib/receipts/appContext';
 import * as queries from '@/lib/receipts/queries';
 import { setReceiptStatus } from '@/lib/receipts/setStatus';
+import { upsertReceipts } from '@/lib/storage/receiptWrites';
 import { createMegamartDraft } from '@test/fixtures/drafts';
 import { enterText, getButton, pressButton, pressDay, pressRadio } from '@test/support/actions';
 import { buildDueDraft } from '@test/support/receipts';
@@ -62,8 +63,12 @@ describe('list', () => {
   });
 
   test('of 500 receipts, only about a screenful is mounted', async () => {
-    const drafts = Array.from({ length: 500 }, (_, index) => buildDueDraft(`Shop${index}`, '2025-04-01'));
-    await openList(...drafts);
+    const services = await createServices([buildDueDraft('Bakery', '2025-04-01')]);
+    const context = await openAppContext(services);
+    const receipt = await queries.getReceipt(context, 'Bakery');
+    const copies = Array.from({ length: 499 }, (_, index) => ({ ...receipt, id: `copy-${index}` }));
+    await context.database.write((sql) => upsertReceipts(sql, copies));
+    await renderApp(services);
 
     expect(screen.getByText('500')).toBeOnTheScreen();
     expect(listRowLabels().length).toBeGreaterThan(10);
