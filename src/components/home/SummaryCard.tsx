@@ -35,7 +35,7 @@ export function SummaryCard({ entries }: { entries: ReceiptEntry[] }) {
   return (
     <Entrance>
       <Card>
-        <View style={styles.top}>
+        <Countdown entry={nextEntry}>
           <View accessible style={styles.headline}>
             <AppText variant="subtitle" tone="textMuted">
               {t('home.summary.returnable')}

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, sizes, spacing } from '@/constants/theme';
+import { useScaledWidth } from '@/hooks/useScaledWidth';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -34,10 +35,11 @@ export function Field({ label, error, warning, children }: PropsWithChildren<Fie
 
 /** Two fields side by side, or stacked when the screen is too narrow. */
 export function FieldPair({ children }: { children: [ReactNode, ReactNode] }) {
+  const memberStyle = { flexGrow: 1, flexShrink: 1, flexBasis: useScaledWidth(160) };
   return (
     <View style={styles.pair}>
-      <View style={styles.pairMember}>{children[0]}</View>
-      <View style={styles.pairMember}>{children[1]}</View>
+      <View style={memberStyle}>{children[0]}</View>
+      <View style={memberStyle}>{children[1]}</View>
     </View>
   );
 }
@@ -53,7 +55,6 @@ const styles = StyleSheet.create({
   field: { gap: 6 },
   label: { marginLeft: 2 },
   pair: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.md },
-  pairMember: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
   box: {
     minHeight: sizes.input,
     flexDirection: 'row',

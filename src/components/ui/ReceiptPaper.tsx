@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
 
 import { spacing, type Tone } from '@/constants/theme';
+import { useScaledWidth } from '@/hooks/useScaledWidth';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -59,13 +60,14 @@ interface PaperLineProps {
 }
 
 export function PaperLine({ name, amount, isStrong, isStruck, tone }: PaperLineProps) {
+  const flexBasis = useScaledWidth(110);
   const variant = isStrong ? 'lineItemStrong' : 'lineItem';
   return (
     <View style={styles.line}>
-      <AppText variant={variant} tone={tone} style={isStruck && styles.struck}>
+      <AppText variant={variant} tone={tone} style={[styles.name, { flexBasis }, isStruck && styles.struck]}>
         {name}
       </AppText>
-      <AppText variant={variant} tone={tone} style={styles.amount}>
+      <AppText variant={variant} tone={tone}>
         {amount}
       </AppText>
     </View>
@@ -76,7 +78,7 @@ const styles = StyleSheet.create({
   // The overlap hides the seam that fractional pixel positions leave between the edges and the paper.
   paper: { marginVertical: -0.5, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   bottomEdge: { transform: [{ scaleY: -1 }] },
-  line: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.md },
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  name: { flexGrow: 1 },
   struck: { textDecorationLine: 'line-through' },
-  amount: { flexShrink: 0 },
 });

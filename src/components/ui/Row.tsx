@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 
 import { sizes, spacing, type Tone } from '@/constants/theme';
+import { useScaledWidth } from '@/hooks/useScaledWidth';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -38,12 +39,13 @@ export function Row({
   accessibilityLabel = [title, value, subtitle].filter(Boolean).join(', '),
   ...accessibilityProps
 }: RowProps) {
+  const flexBasis = useScaledWidth(114);
   const style = [styles.row, isCompact && styles.compactRow];
   const content = (
     <>
       {leading}
       <View style={styles.body}>
-        <View style={styles.titles}>
+        <View style={[styles.titles, { flexBasis }]}>
           <AppText variant="rowTitle" tone={titleTone}>
             {title}
           </AppText>
@@ -99,6 +101,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 104, gap: 2 },
+  titles: { flexGrow: 1, flexShrink: 1, gap: 2 },
   trailing: { maxWidth: '100%', alignItems: 'flex-end', gap: 2 },
 });

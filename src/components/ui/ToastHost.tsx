@@ -15,6 +15,8 @@ import { PressableScale } from './PressableScale';
 const CONFIRMATION_MS = 2500;
 /** A problem has to be read, and Undo has to be reached. */
 const ATTENTION_MS = 7000;
+/** The toast floats over the screen, and would hide most of it at a larger size. */
+const MAX_FONT_SCALE = 1.2;
 
 export function ToastHost() {
   const { t } = useTranslation();
@@ -52,7 +54,7 @@ export function ToastHost() {
         size={22}
         tone={kind === 'success' ? 'success' : 'warning'}
       />
-      <AppText variant="rowTitle" style={styles.message}>
+      <AppText variant="rowTitle" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.message}>
         {message}
       </AppText>
       {onUndo && (
@@ -64,7 +66,7 @@ export function ToastHost() {
           }}
           style={styles.undo}
         >
-          <AppText variant="button" tone="info" maxFontSizeMultiplier={1.4}>
+          <AppText variant="button" tone="info" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {t('common.undo')}
           </AppText>
         </PressableScale>
