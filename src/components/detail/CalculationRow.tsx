@@ -26,8 +26,14 @@ function Term({ operator, text, isResult }: { operator?: string; text: string; i
   );
 }
 
+interface CalculationRowProps {
+  step: Extract<ReasoningStep, { key: 'calculation' }>;
+  /** False when a later step replaces the date, which then must not stand out. */
+  isFinal: boolean;
+}
+
 /** "Dec 29 + 14 days = Jan 12". A store that counts the start as day 1 gets a visible "− 1", so the sum is true. */
-export function CalculationRow({ step }: { step: Extract<ReasoningStep, { key: 'calculation' }> }) {
+export function CalculationRow({ step, isFinal }: CalculationRowProps) {
   const { t } = useTranslation();
   const { formatDate, formatCompactDate } = useFormatters();
   const window = useDeadlineTexts().describeWindow(step.windowDays);
@@ -50,7 +56,7 @@ export function CalculationRow({ step }: { step: Extract<ReasoningStep, { key: '
       <View style={styles.terms}>
         <Term text={formatCompactDate(step.startDate)} />
         <Term operator="+" text={isInclusive ? `${window} − 1` : window} />
-        <Term operator="=" text={formatCompactDate(step.date)} isResult />
+        <Term operator="=" text={formatCompactDate(step.date)} isResult={isFinal} />
       </View>
       {dayOneNote && (
         <AppText variant="subtitle" tone="textMuted" isCentered>

@@ -1,19 +1,32 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DaysLeftRing } from '@/components/receipts/DaysLeftRing';
+import { Countdown } from '@/components/receipts/Countdown';
 import { DeadlineHeadline } from '@/components/receipts/DeadlineHeadline';
 import { StatusChip } from '@/components/receipts/StatusChip';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card, Separator } from '@/components/ui/Card';
 import { Note } from '@/components/ui/Note';
-import { spacing } from '@/constants/theme';
 import { useDeadlineTexts } from '@/hooks/useDeadlineTexts';
+import { useFormatters } from '@/hooks/useFormatters';
 import { useNextReminderText } from '@/hooks/useNextReminderText';
 import type { ReceiptState } from '@/lib/deadlines/receiptState';
 import type { MissingValue } from '@/lib/deadlines/types';
 import type { Receipt } from '@/lib/receipts/types';
+
+function ClosedHeadline({ receipt, status }: { receipt: Receipt; status: 'returned' | 'kept' }) {
+  const { t } = useTranslation();
+  const { formatCompactDate } = useFormatters();
+  const closingDates = [receipt, ...receipt.items].flatMap((subject) =>
+    subject.status === status && subject.closedOn ? [subject.closedOn] : [],
+  );
+  const date = closingDates.sort().at(-1);
+  if (!date) return null;
+  return (
+    <AppText variant="mediumFigure">{t(`detail.${status}On`, { date: formatCompactDate(date) })}</AppText>
+  );
+}
 
 interface DeadlineCardProps {
   receipt: Receipt;
@@ -28,17 +41,19 @@ export function DeadlineCard({ receipt, state, hasEarlierWindow, onFillValue }: 
   const laterDeadlineText = useDeadlineTexts().describeLaterDeadline(state);
   const nextReminderText = useNextReminderText(receipt.id);
   const { missingStartDate, displayStatus } = state;
+  const isClosed = displayStatus === 'returned' || displayStatus === 'kept';
   const missingValue = missingStartDate ?? (displayStatus === 'unknown' ? 'policy' : null);
 
   return (
     <Card>
-      <View style={styles.top}>
-        <View style={styles.headline}>
+      <Countdown entry={{ receipt, state }}>
+        {isClosed ? (
+          <ClosedHeadline receipt={receipt} status={displayStatus} />
+        ) : (
           <DeadlineHeadline state={state} variant="largeFigure" />
-          <StatusChip status={displayStatus} />
-        </View>
-        <DaysLeftRing state={state} purchaseDate={receipt.purchaseDate} />
-      </View>
+        )}
+        <StatusChip status={displayStatus} />
+      </Countdown>
       {missingValue && (
         <AppText variant="subtitle" tone="textSecondary">
           {t(`deadline.missingReason.${missingValue}`)}
@@ -59,7 +74,5 @@ export function DeadlineCard({ receipt, state, hasEarlierWindow, onFillValue }: 
 }
 
 const styles = StyleSheet.create({
-  top: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  headline: { flex: 1, alignItems: 'flex-start', gap: 6 },
   notes: { gap: 6 },
 });

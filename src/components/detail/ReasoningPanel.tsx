@@ -13,7 +13,13 @@ import type { PolicySnapshot } from '@/lib/receipts/types';
 
 import { CalculationRow } from './CalculationRow';
 
-function StepRow({ step, storeName }: { step: ReasoningStep; storeName: string | undefined }) {
+interface StepRowProps {
+  step: ReasoningStep;
+  storeName: string | undefined;
+  isFinal: boolean;
+}
+
+function StepRow({ step, storeName, isFinal }: StepRowProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { describeWindow, describeCategory } = useDeadlineTexts();
@@ -66,7 +72,7 @@ function StepRow({ step, storeName }: { step: ReasoningStep; storeName: string |
         />
       );
     case 'calculation':
-      return <CalculationRow step={step} />;
+      return <CalculationRow step={step} isFinal={isFinal} />;
     case 'seasonal':
       return (
         <FactRow
@@ -103,7 +109,12 @@ export function ReasoningPanel({ reasoning, source }: ReasoningPanelProps) {
     <Section label={t('reasoning.title')}>
       <RowGroup>
         {reasoning.map((step, index) => (
-          <StepRow key={index} step={step} storeName={source?.storeName} />
+          <StepRow
+            key={index}
+            step={step}
+            storeName={source?.storeName}
+            isFinal={index === reasoning.length - 1}
+          />
         ))}
         {source && <SourceRow url={source.sourceUrl} verifiedOn={source.verifiedOn} />}
       </RowGroup>

@@ -8,6 +8,9 @@ import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Receipt } from '@/lib/receipts/types';
 
+/** A longer name would push the deadline off a small screen. */
+const MAX_LARGE_NAME_LENGTH = 24;
+
 export function ReceiptHeading({ receipt, onOpenPhotos }: { receipt: Receipt; onOpenPhotos: () => void }) {
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormatters();
@@ -28,7 +31,10 @@ export function ReceiptHeading({ receipt, onOpenPhotos }: { receipt: Receipt; on
       )}
       <View style={styles.texts}>
         <View style={styles.titles}>
-          <AppText role="heading" variant="stateTitle">
+          <AppText
+            role="heading"
+            variant={receipt.merchant.length > MAX_LARGE_NAME_LENGTH ? 'navigationTitle' : 'stateTitle'}
+          >
             {receipt.merchant}
           </AppText>
           {purchaseDate && (

@@ -59,6 +59,7 @@ export function ShorterWindows({ options, policy, draft, onEdit }: ShorterWindow
           title={`${describeCategory(choice.option.category)} · ${describeWindow(choice.option.windowDays)}`}
           onClose={() => setChoice(null)}
         >
+          <AppText tone="textMuted">{t('detail.whichItem')}</AppText>
           <RowGroup>
             <Row
               isCompact

@@ -38,6 +38,7 @@ export function CalendarView({ entries, viewSwitch }: { entries: ReceiptEntry[];
         <>
           {viewSwitch}
           <MonthGrid
+            variant="overview"
             month={month}
             selectedDate={selectedDate}
             getMarker={getMarker}

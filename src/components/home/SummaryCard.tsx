@@ -1,17 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DaysLeftRing } from '@/components/receipts/DaysLeftRing';
+import { Countdown } from '@/components/receipts/Countdown';
 import { getTextTone } from '@/components/receipts/StatusChip';
 import { AppText } from '@/components/ui/AppText';
 import { Card, Separator } from '@/components/ui/Card';
 import { Entrance } from '@/components/ui/Entrance';
 import { StatisticRow } from '@/components/ui/StatisticRow';
-import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useToday } from '@/hooks/useToday';
 import type { ReceiptEntry } from '@/lib/overview/sections';
 import { type Amount, summarizeReceipts } from '@/lib/overview/summary';
+
+/** As many characters as fit beside the ring on a 320-point screen. */
+const MAX_LARGE_AMOUNT_LENGTH = 9;
 
 export function SummaryCard({ entries }: { entries: ReceiptEntry[] }) {
   const { t } = useTranslation();
@@ -23,7 +25,7 @@ export function SummaryCard({ entries }: { entries: ReceiptEntry[] }) {
     amounts.length === 0
       ? [formatMoney(0, returnable[0]?.currency ?? 'USD')]
       : amounts.map(({ cents, currency }) => formatMoney(cents, currency));
-  const [mainAmount, ...otherAmounts] = formatAmounts(returnable);
+  const [mainAmount = '', ...otherAmounts] = formatAmounts(returnable);
 
   const describeNextDeadline = () => {
     if (nextEntry?.state.deadline.kind !== 'date') return t('home.summary.nothingDue');
@@ -40,7 +42,9 @@ export function SummaryCard({ entries }: { entries: ReceiptEntry[] }) {
             <AppText variant="subtitle" tone="textMuted">
               {t('home.summary.returnable')}
             </AppText>
-            <AppText variant="largeFigure">{mainAmount}</AppText>
+            <AppText variant={mainAmount.length > MAX_LARGE_AMOUNT_LENGTH ? 'mediumFigure' : 'largeFigure'}>
+              {mainAmount}
+            </AppText>
             {otherAmounts.map((amount) => (
               <AppText key={amount} variant="figure" tone="textSecondary">{`+ ${amount}`}</AppText>
             ))}
@@ -48,10 +52,7 @@ export function SummaryCard({ entries }: { entries: ReceiptEntry[] }) {
               {describeNextDeadline()}
             </AppText>
           </View>
-          {nextEntry && (
-            <DaysLeftRing state={nextEntry.state} purchaseDate={nextEntry.receipt.purchaseDate} />
-          )}
-        </View>
+        </Countdown>
         <Separator />
         <StatisticRow
           statistics={[
@@ -66,6 +67,5 @@ export function SummaryCard({ entries }: { entries: ReceiptEntry[] }) {
 }
 
 const styles = StyleSheet.create({
-  top: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  headline: { flex: 1, gap: 2 },
+  headline: { maxWidth: '100%', gap: 2 },
 });

@@ -30,7 +30,7 @@ export function DateSheet({ title, value, hasShortcuts, onSelect, onClose }: Dat
         </PillGroup>
       )}
       <MonthGrid
-        hasFixedHeight
+        variant="picker"
         month={month}
         selectedDate={value}
         onChangeMonth={setMonth}

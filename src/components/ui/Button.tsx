@@ -41,7 +41,12 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={onPress}
-      style={[styles.button, fill && { backgroundColor: colors[fill] }, style]}
+      style={[
+        styles.button,
+        fill && { backgroundColor: colors[fill] },
+        variant === 'secondary' && { borderWidth: StyleSheet.hairlineWidth, borderColor: colors.border },
+        style,
+      ]}
     >
       {isBusy ? <ActivityIndicator color={colors[tone]} /> : icon && <Icon name={icon} tone={tone} />}
       <AppText variant="button" tone={tone} isCentered>

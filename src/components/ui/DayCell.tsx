@@ -21,15 +21,16 @@ export interface DayMarker {
 interface DayCellProps {
   date: CalendarDate;
   isSelected: boolean;
+  isPastMuted: boolean;
   marker: DayMarker | null;
   onPress: () => void;
 }
 
-export function DayCell({ date, isSelected, marker, onPress }: DayCellProps) {
+export function DayCell({ date, isSelected, isPastMuted, marker, onPress }: DayCellProps) {
   const { colors } = useTheme();
   const { formatDate } = useFormatters();
   const today = useToday();
-  const unselectedTone = date < today ? 'textMuted' : 'text';
+  const unselectedTone = isPastMuted && date < today ? 'textMuted' : 'text';
   return (
     <PressableScale
       accessibilityLabel={[formatDate(date, 'full'), marker?.description].filter(Boolean).join(', ')}

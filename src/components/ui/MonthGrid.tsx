@@ -17,8 +17,11 @@ interface MonthGridProps {
   /** Any day of the month on show. */
   month: CalendarDate;
   selectedDate: CalendarDate | null;
-  /** Reserves six weeks, so that the arrows of a bottom sheet stay under the thumb from month to month. */
-  hasFixedHeight?: boolean;
+  /**
+   * A `picker` reserves six weeks, so that its arrows stay under the thumb from month to month. An `overview` mutes
+   * the days that are past.
+   */
+  variant: 'picker' | 'overview';
   getMarker?: (date: CalendarDate) => DayMarker | null;
   onChangeMonth: (month: CalendarDate) => void;
   onSelect: (date: CalendarDate) => void;
@@ -27,7 +30,7 @@ interface MonthGridProps {
 export function MonthGrid({
   month,
   selectedDate,
-  hasFixedHeight,
+  variant,
   getMarker,
   onChangeMonth,
   onSelect,
@@ -69,7 +72,7 @@ export function MonthGrid({
           </AppText>
         ))}
       </View>
-      <View style={hasFixedHeight && { height: 6 * DAY_CELL_HEIGHT }}>
+      <View style={variant === 'picker' && { height: 6 * DAY_CELL_HEIGHT }}>
         {/* Each week is its own row: wrapping cells of fractional width drops the last column on Android. */}
         {weeks.map((week) => (
           <View key={week[0]} style={styles.week}>
@@ -79,6 +82,7 @@ export function MonthGrid({
                   <DayCell
                     date={date}
                     isSelected={date === selectedDate}
+                    isPastMuted={variant === 'overview'}
                     marker={getMarker?.(date) ?? null}
                     onPress={() => onSelect(date)}
                   />

@@ -26,7 +26,10 @@ export function Pill({ label, onPress, icon, isChecked }: PillProps) {
       role={isChecked === undefined ? 'button' : 'checkbox'}
       aria-checked={isChecked}
       onPress={onPress}
-      style={[styles.pill, { backgroundColor: isChecked ? colors.text : colors.surfaceRaised }]}
+      style={[
+        styles.pill,
+        { backgroundColor: isChecked ? colors.text : colors.surfaceRaised, borderColor: colors.border },
+      ]}
     >
       {shownIcon && <Icon name={shownIcon} size={16} tone={tone} />}
       <AppText variant="label" tone={tone}>
@@ -49,6 +52,7 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingHorizontal: 14,
     paddingVertical: spacing.sm,
+    borderWidth: StyleSheet.hairlineWidth,
     borderRadius: sizes.touchTarget / 2,
   },
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },

@@ -21,6 +21,12 @@ const DATE_STYLES = {
 
 export type DateStyle = keyof typeof DATE_STYLES;
 
+function getDateOptions(language: Language, style: DateStyle): Intl.DateTimeFormatOptions {
+  // "Mar, 12 de ene" is a Tuesday in January, but reads as March 12.
+  if (language === 'es' && style === 'weekdayShort') return { month: 'long', day: 'numeric' };
+  return DATE_STYLES[style];
+}
+
 // Constructing an Intl formatter crosses into platform code on Hermes, and costs far more than using one.
 const dateFormats = new Map<string, Intl.DateTimeFormat>();
 const numberFormats = new Map<string, Intl.NumberFormat>();
@@ -39,7 +45,7 @@ export function formatDate(language: Language, date: CalendarDate, style: DateSt
   return getCached(
     dateFormats,
     `${language} ${style}`,
-    () => new Intl.DateTimeFormat(LOCALES[language], { ...DATE_STYLES[style], timeZone: 'UTC' }),
+    () => new Intl.DateTimeFormat(LOCALES[language], { ...getDateOptions(language, style), timeZone: 'UTC' }),
   ).format(toUtcDate(date).getTime());
 }
 

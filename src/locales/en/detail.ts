@@ -8,6 +8,7 @@ export const detail = {
     later: 'Next reminder {{date}} at {{time}}',
   },
   returnedOn: 'Returned {{date}}',
+  keptOn: 'Kept {{date}}',
   itemReturned: 'Returned: {{name}}',
   details: 'Details',
   storeConditions: 'Conditions and exceptions',
@@ -22,6 +23,7 @@ export const detail = {
   shorterWindows: 'Shorter windows at this store',
   shorterWindowsNote: 'Some products have a shorter window, listed below.',
   shorterWindowsHint: 'Bought one of these? Tap it to move the deadline.',
+  whichItem: 'Which item is it?',
   wholeReceipt: 'The whole receipt',
   deadlineUpdated: 'Deadline updated',
   cautions: {

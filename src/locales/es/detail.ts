@@ -10,6 +10,7 @@ export const detail: typeof english.detail = {
     later: 'Próximo recordatorio: {{date}}, {{time}}',
   },
   returnedOn: 'Devuelto el {{date}}',
+  keptOn: 'Conservado el {{date}}',
   itemReturned: 'Devuelto: {{name}}',
   details: 'Detalles',
   storeConditions: 'Condiciones y excepciones',
@@ -24,6 +25,7 @@ export const detail: typeof english.detail = {
   shorterWindows: 'Plazos más cortos en esta tienda',
   shorterWindowsNote: 'Algunos productos tienen menos plazo; los verás más abajo.',
   shorterWindowsHint: '¿Compraste algo de esto? Tócalo para ajustar la fecha límite.',
+  whichItem: '¿A qué artículo se aplica?',
   wholeReceipt: 'Todo el recibo',
   deadlineUpdated: 'Fecha límite actualizada',
   cautions: {

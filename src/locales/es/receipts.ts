@@ -61,7 +61,7 @@ export const receipt: typeof english.receipt = {
   items: 'Artículos',
   markReturned: 'Lo devolví',
   markKept: 'Me lo quedo',
-  reopen: 'Volver a dejar pendiente',
+  reopen: 'Reabrir',
   statusChanged: {
     returned: '{{name}}: marcado como devuelto',
     kept: '{{name}}: marcado como conservado',

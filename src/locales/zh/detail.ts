@@ -10,6 +10,7 @@ export const detail: typeof english.detail = {
     later: '下次提醒：{{date}} {{time}}',
   },
   returnedOn: '{{date}}已退货',
+  keptOn: '{{date}}已留用',
   itemReturned: '已退货：{{name}}',
   details: '详细信息',
   storeConditions: '退货条件与例外',
@@ -24,6 +25,7 @@ export const detail: typeof english.detail = {
   shorterWindows: '这家商店期限更短的品类',
   shorterWindowsNote: '部分商品的期限更短，详见下方。',
   shorterWindowsHint: '买的商品属于以下品类？点一下即可调整截止日期。',
+  whichItem: '适用于哪件商品？',
   wholeReceipt: '整张小票',
   deadlineUpdated: '截止日期已更新',
   cautions: {
