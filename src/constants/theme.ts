@@ -2,6 +2,7 @@ export type ColorScheme = 'light' | 'dark';
 
 const dark = {
   background: '#070709',
+  sheet: '#0F0F12',
   surface: '#151517',
   surfaceRaised: '#27272A',
   border: 'rgba(255, 255, 255, 0.1)',
@@ -22,6 +23,7 @@ export type Palette = typeof dark;
 
 const light: Palette = {
   background: '#F2F2F7',
+  sheet: '#F2F2F7',
   surface: '#FFFFFF',
   surfaceRaised: '#E9E9EF',
   border: 'rgba(0, 0, 0, 0.09)',

@@ -20,6 +20,10 @@ export function useDeadlineTexts() {
       : t(`policyTerms.categories.${category}`);
   };
 
+  /** A program's name is a brand and stays in English, except for the word between two names. */
+  const describeProgram = (programName: string) =>
+    programName.replace(' or ', t('common.alternativeSeparator'));
+
   const describeDeadline = (deadline: Deadline, style?: 'weekdayShort') =>
     deadline.kind === 'date' ? formatCompactDate(deadline.date, style) : t(`deadline.${deadline.kind}`);
 
@@ -46,6 +50,7 @@ export function useDeadlineTexts() {
   return {
     describeWindow,
     describeCategory,
+    describeProgram,
     describeDeadline,
     describeDaysLeft,
     describeItemNames,

@@ -12,7 +12,7 @@ import {
   type ReceiptFormValues,
   suggestManualMode,
 } from '@/lib/forms/receiptForm';
-import { findPolicy } from '@/lib/policies/matchStore';
+import { findPolicy, matchPolicies } from '@/lib/policies/matchStore';
 import type { ReceiptDraft } from '@/lib/receipts/types';
 
 import { useFieldError } from './useFieldError';
@@ -26,7 +26,11 @@ export type DateFieldName = 'purchaseDate' | 'deliveryDate' | 'manualDate';
 export type ReceiptForm = ReturnType<typeof useReceiptForm>;
 
 /** The Review form, with the draft and the deadline that its current values give. */
-export function useReceiptForm(initialDraft: ReceiptDraft, initialMissingValue?: MissingValue) {
+export function useReceiptForm(
+  initialDraft: ReceiptDraft,
+  scannedPolicyIds: string[],
+  initialMissingValue?: MissingValue,
+) {
   const { policyCatalog } = useServices();
   const translateError = useFieldError();
   const { control, formState, getValues, setValues, trigger, handleSubmit } = useForm<ReceiptFormValues>({
@@ -42,6 +46,12 @@ export function useReceiptForm(initialDraft: ReceiptDraft, initialMissingValue?:
   const { errors, isDirty, isSubmitted } = formState;
   const values = useWatch({ control, compute: (current) => current });
   const draft = convertFormValues(values);
+  const policy = findPolicy(policyCatalog, draft.policyId);
+  const matchingPolicies =
+    draft.merchant === initialDraft.merchant && scannedPolicyIds.length > 1
+      ? policyCatalog.policies.filter(({ id }) => scannedPolicyIds.includes(id))
+      : matchPolicies(policyCatalog, draft.merchant);
+  const storeCandidates = policy ? [] : matchingPolicies;
 
   const setFields = (changes: Partial<ReceiptFormValues>) => {
     setValues(changes, { shouldDirty: true });
@@ -52,7 +62,10 @@ export function useReceiptForm(initialDraft: ReceiptDraft, initialMissingValue?:
   return {
     values,
     draft,
-    policy: findPolicy(policyCatalog, draft.policyId),
+    policy,
+    /** The covered stores among which the user still has to pick. */
+    storeCandidates,
+    isStoreKnown: draft.merchant !== '' && storeCandidates.length === 0,
     evaluation: evaluateDraft(policyCatalog, draft),
     isDirty,
     setFields,

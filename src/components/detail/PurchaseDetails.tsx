@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { PolicySheet } from '@/components/policies/PolicySheet';
 import { RowGroup } from '@/components/ui/Card';
 import { FactRow } from '@/components/ui/FactRow';
-import { Icon } from '@/components/ui/Icon';
+import { RowIcon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -32,7 +32,7 @@ export function PurchaseDetails({ receipt, policy }: { receipt: Receipt; policy:
         {cardLast4 && <FactRow icon="card-outline" label={t('receipt.card')} value={formatCard(cardLast4)} />}
         {policy && (
           <Row
-            leading={<Icon name="document-text-outline" size={18} tone="textMuted" />}
+            leading={<RowIcon name="document-text-outline" />}
             title={t('detail.storeConditions')}
             subtitle={t('detail.storeConditionsHint', { storeName: policy.storeName })}
             onPress={() => setIsPolicyOpen(true)}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SourceRow } from '@/components/policies/SourceRow';
 import { RowGroup } from '@/components/ui/Card';
 import { FactRow } from '@/components/ui/FactRow';
-import { Icon } from '@/components/ui/Icon';
+import { RowIcon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { useDeadlineTexts } from '@/hooks/useDeadlineTexts';
@@ -22,7 +22,7 @@ interface StepRowProps {
 function StepRow({ step, storeName, isFinal }: StepRowProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { describeWindow, describeCategory } = useDeadlineTexts();
+  const { describeWindow, describeCategory, describeProgram } = useDeadlineTexts();
 
   switch (step.key) {
     case 'manual':
@@ -41,19 +41,27 @@ function StepRow({ step, storeName, isFinal }: StepRowProps) {
     }
     case 'membershipWindow':
       return (
-        <FactRow icon="ribbon-outline" label={step.programName} value={describeWindow(step.windowDays)} />
+        <FactRow
+          icon="ribbon-outline"
+          label={describeProgram(step.programName)}
+          value={describeWindow(step.windowDays)}
+        />
       );
     case 'membershipExtraDays':
       return (
         <FactRow
           icon="ribbon-outline"
-          label={step.programName}
+          label={describeProgram(step.programName)}
           value={t('reasoning.extraDays', { count: step.extraDays })}
         />
       );
     case 'membershipExcluded':
       return (
-        <FactRow icon="ribbon-outline" label={step.programName} value={t('reasoning.membershipExcluded')} />
+        <FactRow
+          icon="ribbon-outline"
+          label={describeProgram(step.programName)}
+          value={t('reasoning.membershipExcluded')}
+        />
       );
     case 'startEvent':
       return (
@@ -84,7 +92,7 @@ function StepRow({ step, storeName, isFinal }: StepRowProps) {
     case 'printed':
       return (
         <Row
-          leading={<Icon name="receipt-outline" size={18} tone="textMuted" />}
+          leading={<RowIcon name="receipt-outline" />}
           title={t('reasoning.printed')}
           subtitle={t('printed.quote', { quote: step.quote })}
           value={formatDate(step.date)}

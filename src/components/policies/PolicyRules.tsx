@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@/components/ui/Card';
+import { RowIcon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { useDeadlineTexts } from '@/hooks/useDeadlineTexts';
@@ -9,6 +10,8 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { capitalizeText } from '@/lib/formatting/formatters';
 import { getExampleKey } from '@/lib/policies/exampleKey';
 import type { CategoryId, ReturnPolicy } from '@/lib/policies/types';
+
+import { CATEGORY_ICONS } from './categoryIcons';
 
 function RuleSection({ label, children }: { label: string; children: ReactNode[] }) {
   if (children.length === 0) return null;
@@ -25,7 +28,7 @@ const joinLines = (...lines: (string | false | undefined)[]) => lines.filter(Boo
 export function PolicyRules({ policy }: { policy: ReturnPolicy }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { describeWindow, describeCategory } = useDeadlineTexts();
+  const { describeWindow, describeCategory, describeProgram } = useDeadlineTexts();
   const joinNames = (names: string[]) => names.join(t('common.listSeparator'));
   const describeExclusions = (ids: CategoryId[]) =>
     ids.length > 0 && t('policies.except', { names: joinNames(ids.map(describeCategory)) });
@@ -35,6 +38,7 @@ export function PolicyRules({ policy }: { policy: ReturnPolicy }) {
     <>
       <RowGroup>
         <Row
+          leading={<RowIcon name="storefront-outline" />}
           title={describeCategory('standard')}
           subtitle={
             policy.windowDays === null
@@ -45,6 +49,7 @@ export function PolicyRules({ policy }: { policy: ReturnPolicy }) {
         />
         {policy.deliveredOrder && (
           <Row
+            leading={<RowIcon name="cube-outline" />}
             title={t('reasoning.deliveredOrder')}
             subtitle={joinLines(t(`policies.from.${policy.deliveredOrder.startEvent}`), dayOneNote)}
             value={describeWindow(policy.deliveredOrder.windowDays)}
@@ -55,6 +60,7 @@ export function PolicyRules({ policy }: { policy: ReturnPolicy }) {
         {policy.categoryRules.map(({ categoryId, windowDays, startEvent, examples }) => (
           <Row
             key={categoryId}
+            leading={<RowIcon name={CATEGORY_ICONS[categoryId]} />}
             title={describeCategory(categoryId)}
             subtitle={joinLines(
               capitalizeText(
@@ -70,7 +76,8 @@ export function PolicyRules({ policy }: { policy: ReturnPolicy }) {
         {policy.membershipRules.map((rule) => (
           <Row
             key={rule.id}
-            title={rule.programName}
+            leading={<RowIcon name="ribbon-outline" />}
+            title={describeProgram(rule.programName)}
             subtitle={joinLines(describeExclusions(rule.excludedCategoryIds))}
             value={
               'extraDays' in rule
@@ -90,6 +97,7 @@ export function PolicyRules({ policy }: { policy: ReturnPolicy }) {
           return (
             <Row
               key={index}
+              leading={<RowIcon name="gift-outline" />}
               title={t(`policies.seasonal.${rule.mode}`, { date: formatDate(rule.lastDay) })}
               subtitle={joinLines(
                 t('policies.purchasedBetween', {

@@ -5,6 +5,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { Note } from '@/components/ui/Note';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
+import { MonogramTile } from '@/components/ui/Tile';
 import type { ReturnPolicy } from '@/lib/policies/types';
 
 import { PolicyRules } from './PolicyRules';
@@ -27,7 +28,7 @@ function NoteList({ label, icon, texts }: { label: string; icon: IconName; texts
 export function PolicySheet({ policy, onClose }: { policy: ReturnPolicy; onClose: () => void }) {
   const { t } = useTranslation();
   return (
-    <Sheet title={policy.storeName} onClose={onClose}>
+    <Sheet title={policy.storeName} leading={<MonogramTile name={policy.storeName} />} onClose={onClose}>
       <PolicyRules policy={policy} />
       {policy.hasUnverifiedSeasonalRule && (
         <Note icon="gift-outline" text={t('policies.unverifiedSeasonalRule')} />

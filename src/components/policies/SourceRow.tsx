@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
+import { RowIcon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { sizes, spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -26,7 +26,7 @@ export function SourceRow({ url, verifiedOn }: { url: string; verifiedOn: Calend
       onPress={() => void openSource(url)}
       style={styles.row}
     >
-      <Icon name="link-outline" size={18} tone="textMuted" />
+      <RowIcon name="link-outline" />
       <View style={styles.texts}>
         <AppText variant="rowTitle" numberOfLines={1}>
           {address}
@@ -35,7 +35,7 @@ export function SourceRow({ url, verifiedOn }: { url: string; verifiedOn: Calend
           {caption}
         </AppText>
       </View>
-      <Icon name="open-outline" size={18} tone="textMuted" />
+      <RowIcon name="open-outline" />
     </PressableScale>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
+import { RowIcon } from '@/components/ui/Icon';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { sizes, spacing } from '@/constants/theme';
@@ -29,7 +29,7 @@ export function CurrencyButton({
         <AppText variant="label" tone="textMuted" maxFontSizeMultiplier={1.2}>
           {currency}
         </AppText>
-        <Icon name="chevron-down" size={18} tone="textMuted" />
+        <RowIcon name="chevron-down" />
       </PressableScale>
       {isSheetOpen && (
         <OptionSheet

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { UncoveredStoreLink } from '@/components/policies/UncoveredStoreLink';
 import { Pill, PillGroup } from '@/components/ui/Pill';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useDeadlineTexts } from '@/hooks/useDeadlineTexts';
 import type { ReceiptForm } from '@/hooks/useReceiptForm';
 import { isDeliveryDateUsed } from '@/lib/deadlines/windowOptions';
 
@@ -12,6 +13,7 @@ import { ManualDeadlineFields } from './ManualDeadlineFields';
 /** What changes the deadline besides the store and the purchase date: delivery, membership, or the user's own date. */
 export function DeadlineOptions({ form }: { form: ReceiptForm }) {
   const { t } = useTranslation();
+  const { describeProgram } = useDeadlineTexts();
   const { values, draft, policy, evaluation, setFields } = form;
   const { isDeliveredLater, deliveryDate, membershipId } = values;
   const isManual = values.manualMode !== 'none';
@@ -19,7 +21,7 @@ export function DeadlineOptions({ form }: { form: ReceiptForm }) {
     isEnabled ? form.enableManualDeadline() : setFields({ manualMode: 'none' });
   // A printed date that the user has accepted is a deadline too, so it leaves nothing to choose.
   const hasPrintedDeadline = evaluation.reasoning.some(({ key }) => key === 'printed');
-  const isUncovered = !policy && values.merchant !== '' && !hasPrintedDeadline;
+  const isUncovered = !policy && form.isStoreKnown && !hasPrintedDeadline;
 
   return (
     <>
@@ -64,7 +66,7 @@ export function DeadlineOptions({ form }: { form: ReceiptForm }) {
           <Pill
             key={id}
             icon="ribbon-outline"
-            label={t('review.membership', { programName })}
+            label={t('review.membership', { programName: describeProgram(programName) })}
             isChecked={id === membershipId}
             onPress={() => setFields({ membershipId: id === membershipId ? null : id })}
           />

@@ -10,6 +10,7 @@ import { spacing } from '@/constants/theme';
 import { useDeadlineTexts } from '@/hooks/useDeadlineTexts';
 import type { ReceiptForm } from '@/hooks/useReceiptForm';
 import { useToday } from '@/hooks/useToday';
+import { describePrintedReturn } from '@/lib/deadlines/printedReturn';
 import { resolveReceiptState } from '@/lib/deadlines/receiptState';
 
 /** The deadline that saving would give. If a value is missing, it names it, with a button that fills it in. */
@@ -24,7 +25,7 @@ export function DeadlinePreview({ form }: { form: ReceiptForm }) {
 
   const describeState = () => {
     if (missingStartDate) return t(`deadline.missingReason.${missingStartDate}`);
-    if (isPolicyMissing) return draft.merchant ? t('deadline.missingReason.policy') : null;
+    if (isPolicyMissing) return form.isStoreKnown ? t('deadline.missingReason.policy') : null;
     if (draft.manualDeadline) return t('reasoning.manual');
     if (daysLeft === null || daysLeft < 0) return null;
     return describeLaterDeadline(state) ?? describeDaysLeft(daysLeft);
@@ -37,8 +38,9 @@ export function DeadlinePreview({ form }: { form: ReceiptForm }) {
         onPress: () => form.setOpenSheet(missingStartDate),
       };
     }
-    if (!isPolicyMissing) return null;
-    return draft.merchant
+    // A printed date on offer has its own button, directly below.
+    if (!isPolicyMissing || (form.isStoreKnown && describePrintedReturn(null, draft, null))) return null;
+    return form.isStoreKnown
       ? { label: t('deadline.missing.policy'), onPress: form.enableManualDeadline }
       : { label: t('review.addStore'), onPress: () => form.setOpenSheet('merchant') };
   };

@@ -76,6 +76,7 @@ export function ItemSheet({ form, item, onClose }: ItemSheetProps) {
         label={t('review.itemPrice')}
         value={price.field.value}
         inputMode="decimal"
+        placeholder="0.00"
         error={translateError(price.fieldState.error)}
         onChangeText={price.field.onChange}
       />

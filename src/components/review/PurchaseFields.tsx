@@ -35,6 +35,7 @@ export function PurchaseFields({ form, parsed }: { form: ReceiptForm; parsed: Pa
           label={t('receipt.total')}
           value={totalText}
           inputMode="decimal"
+          placeholder="0.00"
           error={form.getError('totalText')}
           warning={totalText === '' ? notReadWarning : undefined}
           trailing={

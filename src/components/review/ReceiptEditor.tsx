@@ -44,11 +44,11 @@ interface ReceiptEditorProps {
 /** Review and Edit. */
 export function ReceiptEditor({ initialDraft, scan, initialMissingValue, onSaved }: ReceiptEditorProps) {
   const { t } = useTranslation();
-  const form = useReceiptForm(initialDraft, initialMissingValue);
+  const parsed = scan?.parsed ?? null;
+  const form = useReceiptForm(initialDraft, parsed?.policyIds ?? [], initialMissingValue);
   const { state, saveDraft, cancelConfirmation } = useSaveDraft(scan ? null : initialDraft);
   const [latestPhoto, setLatestPhoto] = useState(scan?.photo ?? null);
   const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
-  const parsed = scan?.parsed ?? null;
   const isSaved = state.status === 'saved';
 
   // In an effect, so that the discard guard is off before the navigation starts.

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
@@ -8,25 +7,16 @@ import { useDraftEnvironment } from '@/hooks/useDraftEnvironment';
 import type { ReceiptForm } from '@/hooks/useReceiptForm';
 import { applyStore } from '@/lib/drafts/applyStore';
 import type { ParsedReceipt } from '@/lib/parsing/types';
-import { matchPolicies } from '@/lib/policies/matchStore';
 
 import { type StoreChoice, StoreSheet } from './StoreSheet';
 
 export function StoreField({ form, parsed }: { form: ReceiptForm; parsed: ParsedReceipt | null }) {
   const { t } = useTranslation();
   const environment = useDraftEnvironment();
-  const [hasChosenStore, setHasChosenStore] = useState(false);
   const { merchant } = form.values;
-  const { catalog } = environment;
-
-  const candidates =
-    parsed && !hasChosenStore
-      ? catalog.policies.filter(({ id }) => parsed.policyIds.includes(id))
-      : matchPolicies(catalog, merchant);
 
   const chooseStore = (store: StoreChoice) => {
     form.setOpenSheet(null);
-    setHasChosenStore(true);
     form.editDraft((draft) => applyStore(draft, store, environment));
   };
 
@@ -40,19 +30,19 @@ export function StoreField({ form, parsed }: { form: ReceiptForm; parsed: Parsed
         label={t('receipt.store')}
         value={merchant || null}
         placeholder={t('review.chooseStore')}
-        chip={merchant ? policyChip : undefined}
+        chip={form.isStoreKnown ? policyChip : undefined}
         error={form.getError('merchant')}
         warning={parsed && !merchant ? t('review.notRead') : undefined}
         onPress={() => form.setOpenSheet('merchant')}
       />
-      {!form.policy && candidates.length > 0 && (
+      {form.storeCandidates.length > 0 && (
         <Notice
           icon="help-circle-outline"
           title={t('review.severalStoresTitle')}
           message={t('review.severalStoresMessage')}
         >
           <PillGroup>
-            {candidates.map(({ id, storeName }) => (
+            {form.storeCandidates.map(({ id, storeName }) => (
               <Pill
                 key={id}
                 label={storeName}

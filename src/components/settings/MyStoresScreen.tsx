@@ -24,7 +24,7 @@ function PreferenceRow({
   preference: StorePreference;
 }) {
   const { t } = useTranslation();
-  const { describeWindow } = useDeadlineTexts();
+  const { describeWindow, describeProgram } = useDeadlineTexts();
   const write = useWrite();
   const membership = findPolicy(useServices().policyCatalog, storeKey)?.membershipRules.find(
     ({ id }) => id === membershipId,
@@ -42,7 +42,7 @@ function PreferenceRow({
       title={storeName}
       subtitle={
         windowDays === null
-          ? membership?.programName
+          ? membership && describeProgram(membership.programName)
           : t('myStores.ownWindow', { window: describeWindow(windowDays) })
       }
       leading={<MonogramTile name={storeName} />}

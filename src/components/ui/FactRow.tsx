@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '@/constants/theme';
 
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { RowIcon, type IconName } from './Icon';
 
 interface FactRowProps {
   icon: IconName;
@@ -15,7 +15,7 @@ interface FactRowProps {
 export function FactRow({ icon, label, value }: FactRowProps) {
   return (
     <View accessible style={styles.row}>
-      <Icon name={icon} size={18} tone="textMuted" />
+      <RowIcon name={icon} />
       <View style={styles.texts}>
         <AppText tone="textMuted">{label}</AppText>
         <AppText variant="rowTitle">{value}</AppText>

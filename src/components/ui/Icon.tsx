@@ -16,3 +16,8 @@ export function Icon({ name, size = 20, tone = 'textSecondary' }: IconProps) {
   const { colors } = useTheme();
   return <Ionicons aria-hidden name={name} size={size} color={colors[tone]} />;
 }
+
+/** The small muted icon at either end of a row or a field. */
+export function RowIcon({ name }: { name: IconName }) {
+  return <Icon name={name} size={18} tone="textMuted" />;
+}

@@ -5,7 +5,7 @@ import { sizes, spacing, type Tone } from '@/constants/theme';
 import { useScaledWidth } from '@/hooks/useScaledWidth';
 
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { RowIcon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
 
 interface RowProps extends AccessibilityProps {
@@ -39,12 +39,12 @@ export function Row({
   accessibilityLabel = [title, value, subtitle].filter(Boolean).join(', '),
   ...accessibilityProps
 }: RowProps) {
-  const flexBasis = useScaledWidth(114);
+  const flexBasis = useScaledWidth(113);
   const style = [styles.row, isCompact && styles.compactRow];
   const content = (
     <>
       {leading}
-      <View style={styles.body}>
+      <View style={[styles.body, { flexBasis }]}>
         <View style={[styles.titles, { flexBasis }]}>
           <AppText variant="rowTitle" tone={titleTone}>
             {title}
@@ -78,7 +78,7 @@ export function Row({
       style={style}
     >
       {content}
-      {indicator && <Icon name={indicator} size={18} tone="textMuted" />}
+      {indicator && <RowIcon name={indicator} />}
     </PressableScale>
   );
 }
@@ -87,6 +87,9 @@ const styles = StyleSheet.create({
   row: {
     minHeight: sizes.row,
     flexDirection: 'row',
+    // At large text sizes the body moves below the leading tile.
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: 14,
@@ -94,7 +97,8 @@ const styles = StyleSheet.create({
   },
   compactRow: { minHeight: sizes.button },
   body: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
@@ -102,5 +106,5 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
   },
   titles: { flexGrow: 1, flexShrink: 1, gap: 2 },
-  trailing: { maxWidth: '100%', alignItems: 'flex-end', gap: 2 },
+  trailing: { maxWidth: '100%', marginLeft: 'auto', alignItems: 'flex-end', gap: 2 },
 });

@@ -5,7 +5,7 @@ import { spacing, type Tone } from '@/constants/theme';
 import { AppText } from './AppText';
 import { Chip } from './Chip';
 import { Field, type FieldProps, useInputBoxStyle } from './Field';
-import { Icon, type IconName } from './Icon';
+import { RowIcon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
 
 interface SelectFieldProps extends FieldProps {
@@ -38,7 +38,7 @@ export function SelectField({
           </AppText>
           {chip && <Chip {...chip} />}
         </View>
-        <Icon name={icon} size={18} tone="textMuted" />
+        <RowIcon name={icon} />
       </PressableScale>
     </Field>
   );

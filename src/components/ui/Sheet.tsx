@@ -18,13 +18,14 @@ const DISMISS_DISTANCE = 80;
 
 interface SheetProps extends PropsWithChildren {
   title: string;
+  leading?: ReactNode;
   onClose: () => void;
   /** Stays under the title while the content scrolls, and gives the sheet its full height. */
   searchField?: ReactNode;
   footer?: ReactNode;
 }
 
-export function Sheet({ title, onClose, searchField, footer, children }: SheetProps) {
+export function Sheet({ title, leading, onClose, searchField, footer, children }: SheetProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
@@ -46,7 +47,7 @@ export function Sheet({ title, onClose, searchField, footer, children }: SheetPr
           style={[
             styles.sheet,
             heightStyle,
-            { backgroundColor: colors.background, borderColor: colors.border, paddingBottom: bottom },
+            { backgroundColor: colors.sheet, borderColor: colors.border, paddingBottom: bottom },
             dragStyle,
           ]}
         >
@@ -54,7 +55,8 @@ export function Sheet({ title, onClose, searchField, footer, children }: SheetPr
             <View collapsable={false}>
               <View style={[styles.handle, { backgroundColor: colors.textMuted }]} />
               <View style={styles.header}>
-                <AppText role="heading" variant="sheetTitle">
+                {leading}
+                <AppText role="heading" variant="sheetTitle" style={styles.title}>
                   {title}
                 </AppText>
                 <IconButton icon="close" accessibilityLabel={t('common.close')} onPress={onClose} />
@@ -65,7 +67,9 @@ export function Sheet({ title, onClose, searchField, footer, children }: SheetPr
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
-          {footer && <View style={styles.pinned}>{footer}</View>}
+          {footer && (
+            <View style={[styles.pinned, styles.footer, { borderColor: colors.border }]}>{footer}</View>
+          )}
         </Animated.View>
       </Entrance>
     </Overlay>
@@ -85,12 +89,13 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: spacing.md,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.xs,
     paddingBottom: spacing.md,
   },
+  title: { flex: 1 },
+  footer: { paddingTop: spacing.md, borderTopWidth: StyleSheet.hairlineWidth },
   pinned: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
 });

@@ -1,12 +1,12 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps, useWindowDimensions, View } from 'react-native';
 
 import { sizes } from '@/constants/theme';
 import { useTextStyle, useTheme } from '@/hooks/useTheme';
 
 import { Field, type FieldProps, useInputBoxStyle } from './Field';
-import { Icon } from './Icon';
+import { RowIcon } from './Icon';
 import { IconButton } from './IconButton';
 
 interface InputProps extends TextInputProps, FieldProps {
@@ -54,14 +54,18 @@ interface SearchFieldProps extends InputProps {
   onChangeText: (text: string) => void;
 }
 
+/** A placeholder cannot wrap, so larger text gets a single word. */
+const MAX_FULL_PLACEHOLDER_SCALE = 1.15;
+
 export function SearchField(props: SearchFieldProps) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   return (
     <InputBox
       role="searchbox"
       returnKeyType="search"
-      placeholder={props.label}
-      leading={<Icon name="search" size={18} tone="textMuted" />}
+      placeholder={fontScale > MAX_FULL_PLACEHOLDER_SCALE ? t('common.search') : props.label}
+      leading={<RowIcon name="search" />}
       trailing={
         props.value !== '' && (
           <IconButton

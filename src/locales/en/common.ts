@@ -6,11 +6,13 @@ export const common = {
   undo: 'Undo',
   retry: 'Retry',
   loading: 'Loading',
+  search: 'Search',
   clearSearch: 'Clear search',
   openSettings: 'Open settings',
   writeFailed: 'Couldn’t save that change. Nothing was lost. Try again.',
   days_one: '{{count}} day',
   days_other: '{{count}} days',
+  alternativeSeparator: ' or ',
   listSeparator: ', ',
 };
 

@@ -8,11 +8,13 @@ export const common: typeof english.common = {
   undo: 'Deshacer',
   retry: 'Reintentar',
   loading: 'Cargando',
+  search: 'Buscar',
   clearSearch: 'Borrar la búsqueda',
   openSettings: 'Abrir ajustes',
   writeFailed: 'No se pudo guardar el cambio. No se perdió nada. Inténtalo de nuevo.',
   days_one: '{{count}} día',
   days_other: '{{count}} días',
+  alternativeSeparator: ' o ',
   listSeparator: ', ',
 };
 

@@ -8,11 +8,13 @@ export const common: typeof english.common = {
   undo: '撤销',
   retry: '重试',
   loading: '正在加载',
+  search: '搜索',
   clearSearch: '清除搜索内容',
   openSettings: '前往设置',
   writeFailed: '更改未能保存，原有数据不受影响。请重试。',
   days_one: '{{count}} 天',
   days_other: '{{count}} 天',
+  alternativeSeparator: ' 或 ',
   listSeparator: '、',
 };
 
