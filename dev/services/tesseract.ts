@@ -3,7 +3,7 @@ import { createWorker, OEM, PSM, type Line, type Worker } from 'tesseract.js';
 import type { OcrLine } from '@/lib/parsing/types';
 
 // Tesseract misreads the digits of a receipt that is narrower than this. Enlarging a wider one only takes longer.
-const MIN_WIDTH_PIXELS = 700;
+const MIN_WIDTH_PIXELS = 500;
 
 let workerPromise: Promise<Worker> | undefined;
 
