@@ -16,7 +16,7 @@ export interface Amount {
 const TAIL_LENGTH = 36;
 
 /** A minus sign or an opening parenthesis, then a dollar sign, which OCR may read as S. */
-const PREFIX = String.raw`(?<![\d.,•])(?<sign>(?<![\w-])-(?=[$\d.])|- (?=\$)|\((?=[$\d.,]+\)))?(?:(?:USD ?)?[$] {0,2}-?|(?<= )[Ss](?=\d))?`;
+const PREFIX = String.raw`(?=[-($.,\dUSsOBIl]| [.,])(?<![\d.,•])(?<sign>(?<![\w-])-(?=[$\d.])|- (?=\$)|\((?=[$\d.,]+\)))?(?:(?:USD ?)?[$] {0,2}-?|(?<= )[Ss](?=\d))?`;
 /** The dollars: with thousands separators, plain, with letters for digits, or absent as in ".60". */
 const UNITS = String.raw`(?<units>\d{1,3}(?:[,.]\d{3}){1,2}|\d{1,7}|(?<![A-Za-z])[\dOBIl]{1,3}|(?<![A-Za-z]))`;
 /** A trailing minus sign and tax flags. A flag is up to three letters or marks. OCR reads the flags O and T as 0, 1 and 7. */
@@ -27,9 +27,9 @@ const DECIMAL_AMOUNT = new RegExp(
 );
 /** A decimal point that was read as a colon, a dash or a space. Trusted only where an amount must be. */
 const DAMAGED_AMOUNT = new RegExp(
-  String.raw`(?<=  |\$|(?:OTAL|otal):? )\$?(?<units>\d{1,4})[:; '-](?<fraction>\d\d)${SUFFIX}`,
+  String.raw`(?=[$\d])(?<=  |\$|(?:OTAL|otal):? )\$?(?<units>\d{1,4})[:; '-](?<fraction>\d\d)${SUFFIX}`,
 );
-const WHOLE_DOLLARS = /(?<= {2})\$(?<units>\d{1,3}(?:,\d{3})+|\d{1,3})$/;
+const WHOLE_DOLLARS = /\$(?<= {2}\$)(?<units>\d{1,3}(?:,\d{3})+|\d{1,3})$/;
 /** A suffix that makes the number a size, a unit price or a time. */
 const UNIT_SUFFIX = /\b(?:[O0]Z|Z|[LI1]BS?|KG|ML|EA|GAL|CT|PK|IN|MM|AM|PM|OFF|X \d)\b/i;
 

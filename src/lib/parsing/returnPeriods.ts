@@ -20,11 +20,13 @@ const PERIOD = new RegExp(
   String.raw`(?<![\d.$/])(\d[\dO]{0,2}|\b(?:${NUMBER_WORDS}))\)?[ \n-]{0,2}(?:CALENDAR[ \n])?(DAY|WEEK)S?(?![A-Z]{3})`,
   'g',
 );
+const UNIT = /DAY|WEEK/;
 const CLAUSE_BREAK = /,|\bAND\b|\bBUT\b|\(|\//g;
 
 /** In "30 days, or 14 days for phones", each period has a clause of its own. */
 function getClause({ text, offset }: Sentence): string {
   const periodIndexes = [...text.matchAll(PERIOD)].map((match) => match.index);
+  if (periodIndexes.length < 2) return text;
   const breakIndexes = [...text.matchAll(CLAUSE_BREAK)].map((match) => match.index);
   const findBreak = (from = Infinity, to = -Infinity) =>
     breakIndexes.find((index) => index > from && index < to);
@@ -63,8 +65,10 @@ function isAboutReturns(sentence: Sentence, previousRow: ReceiptRow | undefined)
 /** Printed terms such as "returns within 14 days". */
 export function findReturnPeriods(rows: ReceiptRow[]): ReturnPeriod[] {
   return rows.flatMap((row, rowIndex) => {
-    const text = `${row.upperText}\n${rows[rowIndex + 1]?.upperText.slice(0, 16) ?? ''}`;
-    if (!text.includes('DAY') && !text.includes('WEEK')) return [];
+    // The unit can wrap onto the next row.
+    const nextStart = rows[rowIndex + 1]?.upperText.slice(0, 16) ?? '';
+    if (!UNIT.test(row.upperText) && !UNIT.test(nextStart)) return [];
+    const text = `${row.upperText}\n${nextStart}`;
     return [...text.matchAll(PERIOD)].flatMap((match) => {
       if (match.index >= row.upperText.length) return [];
       const [, count = '', unit] = match;
