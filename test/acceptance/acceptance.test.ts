@@ -166,7 +166,7 @@ test('11. in Spanish, the list and the detail screen have Spanish labels and dat
   await pressButton(/^Store A/);
 
   expect(screen.getByRole('heading', { name: 'Cómo lo calculamos' })).toBeOnTheScreen();
-  expect(screen.getByText(/^Lun, 31 (de )?mar$/)).toBeOnTheScreen();
+  expect(screen.getByText('31 de marzo')).toBeOnTheScreen();
   expect(listEnglishTexts()).toEqual([]);
 });
 

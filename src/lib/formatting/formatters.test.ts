@@ -5,6 +5,7 @@ test.each([
   ['en', 'medium', 'Jan 12, 2027'],
   ['en', 'weekdayShort', 'Tue, Jan 12'],
   ['en', 'full', 'Tuesday, January 12, 2027'],
+  ['es', 'weekdayShort', '12 de enero'],
   ['es', 'full', 'martes, 12 de enero de 2027'],
   ['es', 'monthAndYear', 'enero de 2027'],
   ['zh', 'medium', '2027年1月12日'],
