@@ -8,6 +8,7 @@ describe('names', () => {
     'BOX KITE  18.00 T',
     'BOX KITE 400100200300 F  18.00 N',
     '400100200  BOX KITE  NF  $18.00',
+    '008-01-2345 BOX KITE  T  18.00',
     'E  4032 BOX KITE  18.00',
     '400100200300 BOX KITE <A>  18.00',
     '2 BOX KITE  18.00',
@@ -24,6 +25,7 @@ describe('names', () => {
     'NEW BALANCE 574',
     'XBOX SERIES X',
     'PS5',
+    'LG C4',
   ])('reads %s as an item', (name) => {
     expect(readItems(`${name}  18.00`)).toEqual([[name, 1800]]);
   });

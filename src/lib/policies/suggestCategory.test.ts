@@ -81,6 +81,10 @@ test('a washer that costs cents is hardware', () => {
   expect(suggest('menards', { name: '1/4 WASHER', priceCents: 19 })).toBe('standard');
 });
 
+test('a low price does not lengthen the window of an unambiguous name', () => {
+  expect(suggest('walmart', { name: 'SHARK VACUUM', priceCents: 1250 })).toBe('vacuums');
+});
+
 test('an expensive item that names its case is the device', () => {
   expect(suggest('target', { name: 'AIRPODS PRO MAGSAFE CASE', priceCents: 24_999 })).toBe('appleProducts');
 });

@@ -10,15 +10,14 @@ const NON_APPLIANCE_TERMS: TermList = `${SUPPLY_TERMS}, filter, fluid, detergent
 export const HOME_GOODS_TYPES: ProductType[] = [
   {
     categoryIds: ['majorAppliances'],
-    terms: `refrigerator, refrig, refrigeratr, washing machine, dishwasher, dishwshr, dish washer, water heater,
+    terms: `refrigerator, refrigeratr, washing machine, dishwasher, dishwshr, dish washer, water heater,
       cooktop, wall oven, double oven, laundry center, washtower, range microwave, otr microwave,
       built in microwave`,
     exclusions: NON_APPLIANCE_TERMS,
-    minPriceCents: 5000,
   },
   {
     categoryIds: ['majorAppliances'],
-    terms: 'washer, wshr, dryer, fridge, freezer, range, stove',
+    terms: 'washer, wshr, dryer, refrig, fridge, freezer, range, stove',
     exclusions: `${NON_APPLIANCE_TERMS}, flat, lock, fender, nut, bolt, zinc, pressure, power, psi, windshield, hair,
       blow, salon, ionic, dyson, shark, conair, boot, hand, paper, free range, extender, finder, golf, long, wifi,
       camp, camping, wood, pellet, pot`,
@@ -30,8 +29,8 @@ export const HOME_GOODS_TYPES: ProductType[] = [
       shark navigator, shark rotator, bissell, hoover, dirt devil, carpet cleaner, carpet shampooer, steam mop,
       robot mop, floor scrubber`,
     exclusions: `bag, belt, hose, part, attachment, replacement, refill, toy, pad, formula, solution, spray, oz,
-      sealer, seal, sealed, insulated, flask, bottle, mug, tumbler, storage, vacuum filter, vac filter, breaker`,
-    minPriceCents: 1500,
+      sealer, seal, sealed, insulated, flask, bottle, mug, tumbler, storage, vacuum filter, vac filter, breaker,
+      vacuum pack, vac pack, vac pk`,
   },
   {
     categoryIds: ['smallAppliances'],
@@ -42,7 +41,6 @@ export const HOME_GOODS_TYPES: ProductType[] = [
       air purifier, humidifier, hair dryer, blow dryer, curling iron, flat iron, straightener, airwrap, shaver,
       beard trimmer, hair clipper, electric toothbrush, massager, massage gun, heating pad, dyson`,
     exclusions: `${SUPPLY_TERMS}, filter, liner, pod, k cup, capsule, pastry, strudel, popcorn, safe, bottle, head`,
-    minPriceCents: 800,
   },
   {
     categoryIds: ['climateEquipment'],
@@ -55,14 +53,12 @@ export const HOME_GOODS_TYPES: ProductType[] = [
       pressure washer, power washer, chainsaw, chain saw, leaf blower, gas blower, string trimmer, gas trimmer,
       hedge trimmer, log splitter, paint sprayer, airless sprayer`,
     exclusions: `${SUPPLY_TERMS}, filter, blade, oil, plug, nozzle, line, wheel`,
-    minPriceCents: 4000,
   },
   {
     categoryIds: ['motorizedVehicles'],
     terms: `ebike, e bike, electric bike, electric bicycle, elec bike, escooter, e scooter, electric scooter,
       elec scooter, hoverboard, golf cart, go kart, atv, utv, dirt bike, mini bike, moped`,
     exclusions: `${SUPPLY_TERMS}, helmet, lock, rack, tire, tube, charger`,
-    minPriceCents: 5000,
   },
   {
     categoryIds: ['mattresses'],
