@@ -61,7 +61,7 @@ const config: ExpoConfig = {
     './plugins/withoutPushEntitlement',
     ...(isDevelopment ? [] : ['./plugins/withoutLocalNetwork']),
     './plugins/withoutAndroidBackup',
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     ['expo-dev-client', { addGeneratedScheme: isDevelopment }],
     [
       'expo-camera',

@@ -11,7 +11,7 @@ import { flushUpdates, openList } from './renderApp';
 type Name = string | RegExp;
 
 /** Queries of the topmost sheet or dialog, or else of the screen: a native modal blocks what is below it. */
-export function getTopLayer() {
+function getTopLayer() {
   const modal = screen.UNSAFE_queryAllByType(Modal).at(-1);
   return modal ? within(modal) : screen;
 }

@@ -6,7 +6,7 @@ const STORE_NUMBER = /(?:\b(?:store|no\.?) ?#? ?|# ?)[\d*â€¢]+|[ -](?:t-?)?[\d*â
 const GENERIC_AFFIX = /^(?:the|www)|(?:com|inc|llc|co|stores?)$/g;
 
 /** The comparable form of a name: lower case, without store numbers, accents, spaces or punctuation. */
-export function normalizeStoreName(text: string): string {
+function normalizeStoreName(text: string): string {
   return foldText(text.trim().replace(/\s+/g, ' ').replace(STORE_NUMBER, '').replaceAll('&', 'and'));
 }
 

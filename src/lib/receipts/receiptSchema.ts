@@ -15,11 +15,11 @@ import type { DraftItem, ReceiptDraft } from './types';
 // The rules for a receipt's values. The Review form, saving and the import all use these.
 
 /** The bounds keep every date that is computed from this one within four-digit years. */
-export const calendarDateSchema = z.iso.date().check(z.refine((date) => date >= '1900' && date < '3000'));
+const calendarDateSchema = z.iso.date().check(z.refine((date) => date >= '1900' && date < '3000'));
 export const merchantSchema = z.string().check(z.trim(), z.minLength(1), z.maxLength(MAX_NAME_LENGTH));
-export const itemNameSchema = z.string().check(z.trim(), z.maxLength(MAX_NAME_LENGTH));
+const itemNameSchema = z.string().check(z.trim(), z.maxLength(MAX_NAME_LENGTH));
 export const amountCentsSchema = z.int().check(z.gte(0), z.lte(MAX_AMOUNT_CENTS));
-export const currencySchema = z.string().check(z.regex(/^[A-Z]{3}$/));
+const currencySchema = z.string().check(z.regex(/^[A-Z]{3}$/));
 export const cardLast4Schema = z.string().check(z.regex(/^\d{4}$/));
 export const windowDaysSchema = z.int().check(z.gte(1), z.lte(MAX_WINDOW_DAYS));
 
