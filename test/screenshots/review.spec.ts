@@ -44,6 +44,7 @@ describeVariants(() => {
     await captureState('review-two-photos', app.getControl(t('review.removePhoto', { number: 2 })));
     await app.saveReceipt();
     await app.tapControl(t('detail.returnsDesk'));
+    await app.getText(t('review.saved')).waitFor({ state: 'hidden' });
     await captureState(
       'desk-two-photos',
       app.getControl(t('receipt.photo', { number: 2, total: 2 }), 'radio'),
