@@ -27,8 +27,8 @@ export function useAppLifecycle() {
   const refreshStoredData = useRefreshStoredData();
   const refreshReminders = () => void reconcileReminders(context).then(refreshStoredData);
 
-  const startDay = useEffectEvent(refreshReminders);
-  useEffect(() => startDay(), [today]);
+  const handleDateChange = useEffectEvent(refreshReminders);
+  useEffect(() => handleDateChange(), [today]);
 
   useForegroundEffect(() => {
     applySettings(useSettingsStore.getState().settings, context.getDeviceLanguageCodes());

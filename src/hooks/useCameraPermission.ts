@@ -4,7 +4,10 @@ import { useForegroundEffect } from './useForegroundEffect';
 
 type CameraPermission =
   | { status: 'pending' | 'granted' }
-  | { status: 'denied'; /** Null once the OS no longer shows its prompt. */ askAgain: (() => void) | null };
+  | {
+      status: 'denied';
+      /** Null once the OS no longer shows its prompt. */ requestPermission: (() => void) | null;
+    };
 
 /** Asks on mount, and checks again when the user returns from the system settings. */
 export function useCameraPermission(): CameraPermission {
@@ -12,5 +15,8 @@ export function useCameraPermission(): CameraPermission {
   useForegroundEffect(() => void checkPermission());
   if (!permission) return { status: 'pending' };
   if (permission.granted) return { status: 'granted' };
-  return { status: 'denied', askAgain: permission.canAskAgain ? () => void requestPermission() : null };
+  return {
+    status: 'denied',
+    requestPermission: permission.canAskAgain ? () => void requestPermission() : null,
+  };
 }

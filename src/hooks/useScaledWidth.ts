@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-/** `width` at the user's font scale: the least room that a column of text needs before its neighbor wraps below it. */
+/** `width` at the user's font scale: the minimum width of a text column in a wrapping row. */
 export function useScaledWidth(width: number): number {
   return width * useWindowDimensions().fontScale;
 }

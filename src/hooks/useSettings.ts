@@ -10,7 +10,7 @@ import { applySettings, useSettingsStore } from './useSettingsStore';
 import { showToast } from './useToastStore';
 import { useWrite } from './useWrite';
 
-async function showStoredSettings(context: AppContext) {
+async function reloadSettings(context: AppContext) {
   applySettings(await loadSettings(context), context.getDeviceLanguageCodes());
 }
 
@@ -23,7 +23,7 @@ export function useSettings() {
     changeSettings: (changes: Partial<Settings>) =>
       write('saveSettings', async (context) => {
         await saveSettings(context, changes);
-        await showStoredSettings(context);
+        await reloadSettings(context);
       }),
     requestNotificationPermission: () =>
       write('requestPermission', async (context) => {
@@ -33,7 +33,7 @@ export function useSettings() {
     deleteEverything: () =>
       write('deleteAllData', async (context) => {
         await deleteAllData(context);
-        await showStoredSettings(context);
+        await reloadSettings(context);
         showToast({ kind: 'success', message: t('settings.deletedAll') });
       }),
   };

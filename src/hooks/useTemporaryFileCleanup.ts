@@ -7,6 +7,8 @@ import { useAppContext } from './useAppContext';
 
 let openDraftCount = 0;
 
+export const hasOpenDraft = () => openDraftCount > 0;
+
 /**
  * An unsaved draft's photos are temporary files, and a reminder can open another receipt above its screen. The
  * returned services therefore clear nothing while a draft is open; the last one to close does.
@@ -15,7 +17,7 @@ export function deferTemporaryFileCleanup(services: Services): Services {
   return {
     ...services,
     async clearTemporaryFiles() {
-      if (openDraftCount === 0) await services.clearTemporaryFiles();
+      if (!hasOpenDraft()) await services.clearTemporaryFiles();
     },
   };
 }

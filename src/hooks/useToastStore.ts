@@ -1,4 +1,4 @@
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { create } from 'zustand';
 
 export interface Toast {
@@ -10,6 +10,8 @@ export interface Toast {
 export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
 
 export function showToast(toast: Toast) {
+  // The keyboard would cover the toast.
+  Keyboard.dismiss();
   useToastStore.setState({ toast });
   AccessibilityInfo.announceForAccessibility(toast.message);
 }

@@ -53,6 +53,16 @@ test('during Review, the form can still be saved after revising the tapped recei
   expect(services.photoStorage.files.size).toBe(1);
 });
 
+test('during Review, deleting the tapped receipt returns to the form', async () => {
+  const services = await openList(buildDueDraft('Bakery', '2025-03-20'));
+  await scanReceipt(services);
+  await tapNotification(services, 'Bakery');
+  await pressButton('Delete receipt');
+  await pressButton('Delete');
+
+  expect(screen).toHavePathname('/scan');
+});
+
 test('after a tap during Edit, going back returns to the form with its entries', async () => {
   const services = await openList(draft, buildDueDraft('Bakery', '2025-03-20'));
   await pressButton(/^Bakery,/);

@@ -36,11 +36,11 @@ interface CalculationRowProps {
 export function CalculationRow({ step, isFinal }: CalculationRowProps) {
   const { t } = useTranslation();
   const { formatDate, formatCompactDate } = useFormatters();
-  const window = useDeadlineTexts().describeWindow(step.windowDays);
+  const windowText = useDeadlineTexts().describeWindow(step.windowDays);
   const isInclusive = step.dayCounting === 'inclusiveOfStart';
   const sentence = t('reasoning.calculation', {
     startDate: formatDate(step.startDate),
-    window,
+    window: windowText,
     date: formatDate(step.date),
   });
   const dayOneNote = isInclusive
@@ -55,7 +55,7 @@ export function CalculationRow({ step, isFinal }: CalculationRowProps) {
     >
       <View style={styles.terms}>
         <Term text={formatCompactDate(step.startDate)} />
-        <Term operator="+" text={isInclusive ? `${window} − 1` : window} />
+        <Term operator="+" text={isInclusive ? `${windowText} − 1` : windowText} />
         <Term operator="=" text={formatCompactDate(step.date)} isResult={isFinal} />
       </View>
       {dayOneNote && (

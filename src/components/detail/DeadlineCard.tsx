@@ -31,7 +31,7 @@ function ClosedHeadline({ receipt, status }: { receipt: Receipt; status: 'return
 interface DeadlineCardProps {
   receipt: Receipt;
   state: ReceiptState;
-  /** Whether the store has a window that would end before the deadline on show. */
+  /** Whether the store has a window that would end before the displayed deadline. */
   hasEarlierWindow: boolean;
   onFillValue: (missingValue: MissingValue) => void;
 }

@@ -30,11 +30,13 @@ function StepRow({ step, storeName, isFinal }: StepRowProps) {
     case 'manualDate':
       return <FactRow icon="calendar-outline" label={t('reasoning.lastDay')} value={formatDate(step.date)} />;
     case 'window': {
-      const window = describeWindow(step.windowDays);
+      const windowText = describeWindow(step.windowDays);
       const category =
         step.category === 'deliveredOrder' ? t('reasoning.deliveredOrder') : describeCategory(step.category);
       const rule =
-        step.category === 'standard' ? window : t('reasoning.categoryWindow', { category, window });
+        step.category === 'standard'
+          ? windowText
+          : t('reasoning.categoryWindow', { category, window: windowText });
       return (
         <FactRow icon="storefront-outline" label={t('reasoning.policy')} value={`${storeName} · ${rule}`} />
       );

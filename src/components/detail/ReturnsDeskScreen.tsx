@@ -1,3 +1,4 @@
+import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -65,6 +66,8 @@ export function ReturnsDeskScreen({ receipt }: { receipt: Receipt }) {
   return (
     <FixedColorSchemeContext value="light">
       <Screen fill="surface">
+        {/* The full-screen back swipe of iOS 26 would compete with panning the photo. */}
+        <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
         <StatusBar style="dark" />
         <NavigationHeader exit="close" title={receipt.merchant} />
         {fileName ? (

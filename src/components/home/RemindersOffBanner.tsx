@@ -6,7 +6,7 @@ import { Pill, PillGroup } from '@/components/ui/Pill';
 import { useSettingsStore } from '@/hooks/useSettingsStore';
 import { useNotificationPermission } from '@/hooks/useStoredData';
 
-/** Shown while the user wants reminders and the OS blocks them. */
+/** Shown while reminders are enabled and notification permission is denied. */
 export function RemindersOffBanner() {
   const { t } = useTranslation();
   const permission = useNotificationPermission();

@@ -42,5 +42,6 @@ export function Countdown({ entry, children }: PropsWithChildren<{ entry: Receip
 
 const styles = StyleSheet.create({
   countdown: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  headline: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start', gap: 6 },
+  // With flexShrink instead of maxWidth, Yoga would ignore flexBasis here.
+  headline: { flexGrow: 1, maxWidth: '100%', alignItems: 'flex-start', gap: 6 },
 });

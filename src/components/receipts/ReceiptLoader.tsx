@@ -6,6 +6,7 @@ import { NavigationHeader } from '@/components/ui/NavigationHeader';
 import { Screen } from '@/components/ui/Screen';
 import { LoadingView } from '@/components/ui/StateView';
 import { useReceipt } from '@/hooks/useStoredData';
+import { hasOpenDraft } from '@/hooks/useTemporaryFileCleanup';
 import type { Receipt } from '@/lib/receipts/types';
 
 /** Loads the receipt that the route's `id` names. For a deleted receipt it returns to the list. */
@@ -16,7 +17,10 @@ export function ReceiptLoader({ children }: { children: (receipt: Receipt) => Re
 
   useFocusEffect(
     useCallback(() => {
-      if (isDeleted) router.dismissTo('/');
+      if (!isDeleted) return;
+      // A draft lower in the stack would block the return to the list.
+      if (hasOpenDraft()) router.back();
+      else router.dismissTo('/');
     }, [isDeleted]),
   );
 

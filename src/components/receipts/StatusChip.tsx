@@ -14,7 +14,7 @@ export const STATUS_TONES: Record<DisplayStatus, Tone> = {
   kept: 'textMuted',
 };
 
-/** The tone of text about a deadline, which is colored only when the status deserves attention. */
+/** The tone of text about a deadline, which is colored for every status but `open`. */
 export const getTextTone = (status: DisplayStatus): Tone =>
   status === 'open' ? 'textMuted' : STATUS_TONES[status];
 

@@ -52,7 +52,7 @@ export function DeadlinePreview({ form }: { form: ReceiptForm }) {
     <Card style={styles.card}>
       <View style={styles.summary}>
         <PhotoThumbnail photo={draft.photos[0]} />
-        <View aria-live="polite" style={styles.texts}>
+        <View aria-live="polite" collapsable={false} style={styles.texts}>
           <DeadlineHeadline state={state} variant="mediumFigure" />
           {description !== null && (
             <AppText variant="subtitle" tone="textMuted">

@@ -11,7 +11,7 @@ import { TextField } from '@/components/ui/TextField';
 import { useFieldError } from '@/hooks/useFieldError';
 import type { ReceiptForm } from '@/hooks/useReceiptForm';
 import { formatAmountText, parseAmount } from '@/lib/formatting/amountText';
-import { putItem, removeItem } from '@/lib/forms/draftEdits';
+import { upsertItem, removeItem } from '@/lib/forms/draftEdits';
 import { itemFormSchema } from '@/lib/forms/itemForm';
 import { MAX_NAME_LENGTH } from '@/lib/receipts/limits';
 import type { DraftItem } from '@/lib/receipts/types';
@@ -40,19 +40,19 @@ export function ItemSheet({ form, item, onClose }: ItemSheetProps) {
   const price = useController({ control, name: 'priceText' });
   const isNew = !form.draft.items.some(({ id }) => id === item.id);
 
-  const keepItem = handleSubmit((values) => {
+  const commitItem = handleSubmit((values) => {
     const edited = { ...item, name: values.name, priceCents: parseAmount(values.priceText), categoryChoice };
-    form.editDraft((draft) => putItem(draft, edited));
+    form.editDraft((draft) => upsertItem(draft, edited));
     onClose();
   });
 
-  const dropItem = () => {
+  const deleteItem = () => {
     form.editDraft((draft) => removeItem(draft, item.id));
     onClose();
   };
 
   const closeSheet = () =>
-    isNew && name.field.value === '' && price.field.value === '' ? onClose() : keepItem();
+    isNew && name.field.value === '' && price.field.value === '' ? onClose() : commitItem();
 
   return (
     <Sheet
@@ -91,7 +91,7 @@ export function ItemSheet({ form, item, onClose }: ItemSheetProps) {
         label={t('review.removeItem')}
         icon="trash-outline"
         variant="destructiveText"
-        onPress={dropItem}
+        onPress={deleteItem}
       />
     </Sheet>
   );

@@ -52,9 +52,9 @@ export function ReceiptEditor({ initialDraft, scan, initialMissingValue, onSaved
   const isSaved = state.status === 'saved';
 
   // In an effect, so that the discard guard is off before the navigation starts.
-  const leaveEditor = useEffectEvent(onSaved);
+  const handleSaved = useEffectEvent(onSaved);
   useEffect(() => {
-    if (isSaved) leaveEditor();
+    if (isSaved) handleSaved();
   }, [isSaved]);
 
   const submitForm = () => {

@@ -47,7 +47,7 @@ export function CaptureStep(props: CaptureStepProps) {
   }
 
   const source = isLibraryDenied ? 'library' : 'camera';
-  const askAgain = camera.status === 'denied' && !isLibraryDenied && camera.askAgain;
+  const requestPermission = camera.status === 'denied' && !isLibraryDenied && camera.requestPermission;
   return (
     <ScrollScreen header={<NavigationHeader exit="close" onExit={props.onClose} />}>
       <StateView
@@ -56,10 +56,10 @@ export function CaptureStep(props: CaptureStepProps) {
         title={t(`scan.${source}DeniedTitle`)}
         message={t(`scan.${source}DeniedMessage`)}
       >
-        {askAgain && <Button label={t('scan.allowCamera')} onPress={askAgain} />}
+        {requestPermission && <Button label={t('scan.allowCamera')} onPress={requestPermission} />}
         <Button
           label={t('common.openSettings')}
-          variant={askAgain ? 'secondary' : 'primary'}
+          variant={requestPermission ? 'secondary' : 'primary'}
           onPress={() => void Linking.openSettings()}
         />
         <Button label={t('scan.chooseFromLibrary')} variant="secondary" onPress={pickPhoto} />

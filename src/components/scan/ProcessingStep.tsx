@@ -15,6 +15,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { palettes, radius, spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
 
 const SWEEP_MS = 1400;
@@ -30,6 +31,7 @@ export function ProcessingStep({ uri, onCancel }: { uri: string; onCancel: () =>
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  useAnnouncement(t('scan.processingTitle'));
   const isMotionReduced = useReducedMotion();
   return (
     <Screen>
@@ -39,7 +41,7 @@ export function ProcessingStep({ uri, onCancel }: { uri: string; onCancel: () =>
           <Image source={{ uri }} cachePolicy="none" contentFit="contain" style={StyleSheet.absoluteFill} />
           {!isMotionReduced && <ScanLine />}
         </View>
-        <View aria-live="polite" style={styles.status}>
+        <View style={styles.status}>
           <ActivityIndicator accessibilityLabel={t('common.loading')} color={colors.text} />
           <AppText role="heading" variant="stateTitle" isCentered>
             {t('scan.processingTitle')}

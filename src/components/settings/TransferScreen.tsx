@@ -6,30 +6,25 @@ import { Button } from '@/components/ui/Button';
 import { NavigationHeader } from '@/components/ui/NavigationHeader';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollScreen } from '@/components/ui/Screen';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useWrite } from '@/hooks/useWrite';
 import { exportReceipts } from '@/lib/transfer/exportReceipts';
 import { importReceipts, type ImportResult } from '@/lib/transfer/importReceipts';
 
-function ImportOutcome({ result }: { result: ImportResult }) {
+function ImportOutcome({ result }: { result: Exclude<ImportResult, { kind: 'cancelled' }> }) {
   const { t } = useTranslation();
-  if (result.kind === 'cancelled') return null;
+  const isImported = result.kind === 'imported';
+  const title = t(isImported ? 'transfer.importedTitle' : 'transfer.refusedTitle');
+  const message = isImported ? t('transfer.importedMessage', result) : t(`transfer.refused.${result.cause}`);
+  useAnnouncement(`${title}. ${message}`);
   return (
-    <View role="alert" aria-live="polite">
-      {result.kind === 'imported' ? (
-        <Notice
-          icon="checkmark-circle"
-          tone="success"
-          title={t('transfer.importedTitle')}
-          message={t('transfer.importedMessage', result)}
-        />
-      ) : (
-        <Notice
-          icon="alert-circle"
-          tone="danger"
-          title={t('transfer.refusedTitle')}
-          message={t(`transfer.refused.${result.cause}`)}
-        />
-      )}
+    <View role="alert">
+      <Notice
+        icon={isImported ? 'checkmark-circle' : 'alert-circle'}
+        tone={isImported ? 'success' : 'danger'}
+        title={title}
+        message={message}
+      />
     </View>
   );
 }
@@ -80,7 +75,7 @@ export function TransferScreen() {
           onPress={importFile}
         />
       </Notice>
-      {importResult && <ImportOutcome result={importResult} />}
+      {importResult && importResult.kind !== 'cancelled' && <ImportOutcome result={importResult} />}
     </ScrollScreen>
   );
 }

@@ -36,7 +36,7 @@ export function RowGroup({ children }: PropsWithChildren) {
   );
 }
 
-/** One row's share of a `RowGroup`, for virtualized lists, which mount each row on its own. */
+/** One row of a `RowGroup`, for virtualized lists, which mount each row on its own. */
 export function RowGroupSegment({
   isFirst,
   isLast,

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, sizes, spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useScaledWidth } from '@/hooks/useScaledWidth';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -18,6 +19,7 @@ export interface FieldProps {
 /** The label above a control, and the error or warning below it. */
 export function Field({ label, error, warning, children }: PropsWithChildren<FieldProps>) {
   const message = error ?? warning;
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <AppText variant="label" tone="textSecondary" style={styles.label}>
@@ -25,7 +27,7 @@ export function Field({ label, error, warning, children }: PropsWithChildren<Fie
       </AppText>
       {children}
       {message !== undefined && (
-        <View role={error ? 'alert' : undefined} aria-live="polite">
+        <View role={error ? 'alert' : undefined}>
           <Note icon="alert-circle-outline" tone={error ? 'danger' : 'warning'} text={message} />
         </View>
       )}

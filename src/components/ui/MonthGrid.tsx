@@ -14,11 +14,11 @@ import { DAY_CELL_HEIGHT, DayCell, type DayMarker } from './DayCell';
 import { IconButton } from './IconButton';
 
 interface MonthGridProps {
-  /** Any day of the month on show. */
+  /** Any day of the displayed month. */
   month: CalendarDate;
   selectedDate: CalendarDate | null;
   /**
-   * A `picker` reserves six weeks, so that its arrows stay under the thumb from month to month. An `overview` mutes
+   * A `picker` reserves six weeks, so that its arrows keep their position from month to month. An `overview` mutes
    * the days that are past.
    */
   variant: 'picker' | 'overview';
@@ -42,7 +42,7 @@ export function MonthGrid({
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <AppText role="heading" aria-live="polite" variant="sheetTitle" style={styles.title}>
+        <AppText role="heading" variant="sheetTitle" style={styles.title}>
           {capitalizeText(formatDate(month, 'monthAndYear'))}
         </AppText>
         <IconButton

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { PropsWithChildren } from 'react';
 import { Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -14,6 +15,8 @@ import { ToastHost } from './ToastHost';
 export function FullScreenModal({ onClose, children }: PropsWithChildren<{ onClose: () => void }>) {
   return (
     <Modal
+      // A reminder can push a screen, which a modal of the screen below would cover.
+      visible={useIsFocused()}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -44,7 +44,7 @@ export function Row({
   const content = (
     <>
       {leading}
-      <View style={[styles.body, { flexBasis }]}>
+      <View style={[styles.body, { flexBasis: isCompact ? 0 : flexBasis }]}>
         <View style={[styles.titles, { flexBasis }]}>
           <AppText variant="rowTitle" tone={titleTone}>
             {title}
@@ -69,7 +69,14 @@ export function Row({
     </>
   );
 
-  if (!onPress) return <View style={style}>{content}</View>;
+  if (!onPress) {
+    // `trailing` can be a control, which a screen reader could not reach inside one accessible element.
+    return (
+      <View accessible={!trailing} style={style}>
+        {content}
+      </View>
+    );
+  }
   return (
     <PressableScale
       {...accessibilityProps}
@@ -87,7 +94,7 @@ const styles = StyleSheet.create({
   row: {
     minHeight: sizes.row,
     flexDirection: 'row',
-    // At large text sizes the body moves below the leading tile.
+    // At large text sizes the body moves below the leading tile. A compact row has only an icon, and does not wrap.
     flexWrap: 'wrap',
     alignContent: 'center',
     alignItems: 'center',
@@ -98,13 +105,14 @@ const styles = StyleSheet.create({
   compactRow: { minHeight: sizes.button },
   body: {
     flexGrow: 1,
-    flexShrink: 1,
+    // Not flexShrink: Yoga ignores the flexBasis of a row's only child that both grows and shrinks, and never wraps it.
+    maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  titles: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  titles: { flexGrow: 1, maxWidth: '100%', gap: 2 },
   trailing: { maxWidth: '100%', marginLeft: 'auto', alignItems: 'flex-end', gap: 2 },
 });

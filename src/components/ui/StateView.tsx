@@ -12,7 +12,7 @@ import { Icon, type IconName } from './Icon';
 
 const PAPER_PATH = `M0 6${' l6 -6 l6 6'.repeat(11)} V160${' l-6 6 l-6 -6'.repeat(11)}z`;
 const PRINTED_LINE_WIDTHS = [58, 96, 80, 96, 46];
-/** Larger text needs the illustration's room to keep the actions on screen. */
+/** Larger text omits the illustration, to keep the actions on screen. */
 const MAX_ILLUSTRATED_SCALE = 1.5;
 
 interface StateViewProps extends PropsWithChildren {

@@ -6,7 +6,7 @@ import { useTheme } from '@/hooks/useTheme';
 
 const THUMB_TRAVEL = 20;
 
-/** The picture of a switch. The row around it is the control, which makes the whole row the touch target. */
+/** A non-interactive switch. The row around it is the control, which makes the whole row the touch target. */
 export function Toggle({ isOn }: { isOn: boolean }) {
   const { colors } = useTheme();
   const thumbStyle = useAnimatedStyle(() => ({

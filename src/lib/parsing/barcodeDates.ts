@@ -6,24 +6,25 @@ import type { ReceiptRow } from './receiptRows';
 
 const MAX_NUMBER_COUNT = 12;
 const RECEIPT_NUMBER = /\d[\d-]{15,40}/g;
-const MONTH = '(?<month>0[1-9]|1[0-2])';
-const DAY = String.raw`(?<day>[0-2]\d|3[01])`;
-const LAYOUTS = [
-  String.raw`(?<year>[0-3]\d)${MONTH}${DAY}`,
-  String.raw`${MONTH}${DAY}(?:20)?(?<year>[0-3]\d)`,
-].map((layout) => new RegExp(`(?=${layout})`, 'g'));
+const MONTH = '(0[1-9]|1[0-2])';
+const DAY = String.raw`([0-2]\d|3[01])`;
+const YEAR = String.raw`([0-3]\d)`;
+// Positional groups, because Hermes drops named groups in `matchAll`.
+const YEAR_FIRST = new RegExp(`(?=${YEAR}${MONTH}${DAY})`, 'g');
+const YEAR_LAST = new RegExp(`(?=${MONTH}${DAY}(?:20)?${YEAR})`, 'g');
 /** A date that lost or gained a character, such as 04/13/209. */
 const DAMAGED_DATE = /(?<![\d/])[\d,.]{1,5}\/[\d/,.]{2,8}/g;
 
-/** The dates that the digits of long receipt numbers can be read as. Many tills encode the purchase date there. */
+/** The dates that the digits of long receipt numbers can be read as. Many registers encode the purchase date there. */
 export function listBarcodeDates(rows: ReceiptRow[]): CalendarDate[] {
   const numbers = rows.flatMap((row) => row.text.match(RECEIPT_NUMBER) ?? []).slice(0, MAX_NUMBER_COUNT);
-  const matches = numbers.flatMap((number) =>
-    LAYOUTS.flatMap((layout) => [...number.replace(/-/g, '').matchAll(layout)]),
-  );
-  const dates = matches.map(({ groups }) =>
-    createCalendarDate(2000 + Number(groups?.year), Number(groups?.month), Number(groups?.day)),
-  );
+  const dates = numbers
+    .map((number) => number.replace(/-/g, ''))
+    .flatMap((digits) => [
+      ...[...digits.matchAll(YEAR_FIRST)].map(([, year, month, day]) => ({ year, month, day })),
+      ...[...digits.matchAll(YEAR_LAST)].map(([, month, day, year]) => ({ year, month, day })),
+    ])
+    .map(({ year, month, day }) => createCalendarDate(2000 + Number(year), Number(month), Number(day)));
   return [...new Set(dates.filter((date) => date !== null))];
 }
 

@@ -16,6 +16,15 @@ test('follows a change of time zone while the app runs', () => {
   expect(clock.getTimeZone()).toBe('Asia/Shanghai');
 });
 
+test.each([
+  ['GMT+08:00', 'Etc/GMT-8'],
+  ['GMT-05:00', 'Etc/GMT+5'],
+])('converts the offset id %s to the IANA name %s', (timeZone, expectedName) => {
+  getCalendars.mockReturnValue([{ timeZone }]);
+
+  expect(createPortableServices().clock.getTimeZone()).toBe(expectedName);
+});
+
 test('lists the language codes in order, without script or region', () => {
   getLocales.mockReturnValue([
     { languageTag: 'zh-Hans-US', languageCode: 'zh' },

@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import type { ReminderScheduler } from '../types';
+import type { PermissionStatus, ReminderScheduler } from '../types';
 import { CHANNEL_ID, getPermissionStatus, requestPermission } from './notificationPermission';
 
 // iOS silently keeps 64 pending notifications. Android throws beyond 500 alarms.
@@ -12,8 +12,18 @@ function getReceiptId({ content }: Notifications.NotificationRequest): string | 
   return typeof receiptId === 'string' ? receiptId : null;
 }
 
+let pendingStatus: Promise<PermissionStatus> | null = null;
+
+/** A reconciliation schedules up to 400 reminders at once, and they share one native permission check. */
+function getSharedPermissionStatus(): Promise<PermissionStatus> {
+  pendingStatus ??= getPermissionStatus().finally(() => {
+    pendingStatus = null;
+  });
+  return pendingStatus;
+}
+
 const schedule: ReminderScheduler['schedule'] = async ({ identifier, receiptId, fireAt, text }) => {
-  if ((await getPermissionStatus()) !== 'granted') return null;
+  if ((await getSharedPermissionStatus()) !== 'granted') return null;
   return Notifications.scheduleNotificationAsync({
     identifier,
     content: { body: text, sound: true, data: receiptId === null ? {} : { receiptId } },
