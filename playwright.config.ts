@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
-import { execFileSync } from 'node:child_process';
+
+import { findChromium } from './scripts/assets/launchChromium';
 
 const PORT = 8092;
 
@@ -22,8 +23,7 @@ export default defineConfig({
     permissions: ['camera'],
     screenshot: 'only-on-failure',
     launchOptions: {
-      executablePath:
-        process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim(),
+      executablePath: findChromium(),
       args: [
         '--disable-background-networking',
         '--disable-component-update',

@@ -7,7 +7,7 @@ const openCache = () => caches.open('tillday-photos');
 // A photo keeps one URL for the life of the page, as a file keeps one path on a phone.
 const objectUrls = new Map<string, string>();
 
-/** Keeps photos in the browser's Cache Storage, where they survive a reload. */
+/** Keeps photos in the browser's Cache Storage, where they persist across a reload. */
 export const photoStorage: PhotoStorage = {
   async storePhoto(temporaryUri, fileName) {
     const blob = await (await fetch(temporaryUri)).blob();

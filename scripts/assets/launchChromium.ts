@@ -1,9 +1,11 @@
 import { chromium } from '@playwright/test';
 import { execFileSync } from 'node:child_process';
 
-/** Starts the Chromium that `CHROMIUM_PATH` names, or else the one on PATH. */
+/** The Chromium that `CHROMIUM_PATH` names, or else the one on PATH. */
+export function findChromium(): string {
+  return process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
+}
+
 export function launchChromium() {
-  const executablePath =
-    process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-  return chromium.launch({ executablePath });
+  return chromium.launch({ executablePath: findChromium() });
 }

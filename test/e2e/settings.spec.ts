@@ -23,7 +23,7 @@ test.beforeEach(async ({ app }) => {
   await expect.poll(() => app.listReminders('sample-target')).not.toEqual([]);
 });
 
-test('Spanish applies to labels, dates and reminders, and survives a reload', async ({ app }) => {
+test('Spanish applies to labels, dates and reminders, and persists across a reload', async ({ app }) => {
   const t = getTranslator('es');
   await app.tapControl('Settings');
   await app.tapControl('Language');

@@ -56,7 +56,7 @@ describe('general', () => {
     expect(reminderScheduler.listScheduled()[0].text).toMatch(/Store A.*7 días/);
   });
 
-  test('the chosen appearance overrides the system and survives a restart', async () => {
+  test('the chosen appearance overrides the system and persists across a restart', async () => {
     const services = await openSettings();
     await pressButton(/^Appearance/);
     await pressRadio('Dark');

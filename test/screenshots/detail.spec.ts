@@ -49,6 +49,17 @@ describeVariants(() => {
     await captureState('detail-undo-toast', app.getControl(t('common.undo')));
   });
 
+  test('Detail while offline', async ({ app, captureState }) => {
+    const { t } = app;
+    await app.page.addInitScript(() => {
+      Object.defineProperty(navigator, 'onLine', { value: false });
+      window.open = () => null;
+    });
+    await app.open('/receipts/sample-nike?samples=1');
+    await app.screen.getByRole('link', { name: t('policies.openSource') }).click();
+    await captureState('detail-offline-toast', app.getText(t('policies.offline')));
+  });
+
   test('Returns desk', async ({ app, captureState }) => {
     const { t } = app;
     await app.open('/receipts/sample-target/photos?samples=1');

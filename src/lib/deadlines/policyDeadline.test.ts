@@ -4,13 +4,13 @@ import { buildDeadline, NO_DELIVERY_DATE, UNLIMITED } from '@test/factories/summ
 
 import { computePolicyDeadline } from './policyDeadline';
 
-const compute = (policyId, category, overrides) =>
+const computeResult = (policyId, category, overrides) =>
   computePolicyDeadline(
     getBundledPolicy(policyId),
     buildDraft({ purchaseDate: '2027-01-04', ...overrides }),
     category,
   );
-const delivered = (deliveryDate) => ({ isDeliveredLater: true, deliveryDate });
+const buildDelivery = (deliveryDate) => ({ isDeliveredLater: true, deliveryDate });
 const buildSeason = (mode, lastDay) => ({
   purchaseFrom: '2025-03-01',
   purchaseTo: '2025-03-01',
@@ -38,17 +38,20 @@ describe('counting', () => {
   });
 
   test('inclusive counting makes the purchase day day 1', () => {
-    expect(compute('best-buy', 'standard').deadline).toEqual(buildDeadline('2027-01-18'));
+    expect(computeResult('best-buy', 'standard').deadline).toEqual(buildDeadline('2027-01-18'));
   });
 
   test('a store without a window has no time limit', () => {
-    expect(compute('costco', 'standard').deadline).toEqual(UNLIMITED);
+    expect(computeResult('costco', 'standard').deadline).toEqual(UNLIMITED);
   });
 
   test.each(['target', 'costco', 'amazon'])(
     'a missing purchase date makes the deadline unknown at %s',
     (policyId) => {
-      const { deadline } = compute(policyId, 'standard', { purchaseDate: null, ...delivered('2027-01-06') });
+      const { deadline } = computeResult(policyId, 'standard', {
+        purchaseDate: null,
+        ...buildDelivery('2027-01-06'),
+      });
       expect(deadline).toEqual({ kind: 'unknown', missingValue: 'purchaseDate' });
     },
   );
@@ -56,29 +59,29 @@ describe('counting', () => {
 
 describe('delivery', () => {
   test('a category that counts from delivery needs the delivery date', () => {
-    expect(compute('walmart', 'majorAppliances').deadline).toEqual(NO_DELIVERY_DATE);
+    expect(computeResult('walmart', 'majorAppliances').deadline).toEqual(NO_DELIVERY_DATE);
   });
 
   test('a category without a start event inherits that of the delivered order', () => {
-    expect(compute('best-buy', 'phones', delivered('2027-01-08')).deadline).toEqual(
+    expect(computeResult('best-buy', 'phones', buildDelivery('2027-01-08')).deadline).toEqual(
       buildDeadline('2027-01-21'),
     );
   });
 
   test('a category with its own start event keeps it in a delivered order', () => {
-    expect(compute('gap', 'marketplaceItems', delivered('2027-01-08')).deadline).toEqual(
+    expect(computeResult('gap', 'marketplaceItems', buildDelivery('2027-01-08')).deadline).toEqual(
       buildDeadline('2027-02-03'),
     );
   });
 
   test('a delivery date does not count until "Delivered later" is ticked', () => {
-    expect(compute('apple', 'standard', { deliveryDate: '2027-01-08' }).deadline).toEqual(
+    expect(computeResult('apple', 'standard', { deliveryDate: '2027-01-08' }).deadline).toEqual(
       buildDeadline('2027-01-18'),
     );
   });
 
   test('the reasoning says so when a store counts a delivered order from the purchase', () => {
-    expect(compute('target', 'standard', delivered('2027-01-08')).reasoning).toContainEqual({
+    expect(computeResult('target', 'standard', buildDelivery('2027-01-08')).reasoning).toContainEqual({
       key: 'deliveryNotCounted',
     });
   });
@@ -91,7 +94,7 @@ describe('memberships', () => {
     ['leaves an excluded category alone', 'target', 'appleProducts', 'target-circle', '2027-01-18'],
     ['of another store has no effect', 'target', 'standard', 'rei-co-op', '2027-04-04'],
   ])('a membership %s', (_title, policyId, category, membershipId, expectedDate) => {
-    expect(compute(policyId, category, { membershipId }).deadline).toEqual(buildDeadline(expectedDate));
+    expect(computeResult(policyId, category, { membershipId }).deadline).toEqual(buildDeadline(expectedDate));
   });
 });
 
@@ -101,14 +104,18 @@ describe('seasonal rules', () => {
     ['2026-10-01', '2027-01-31'],
     ['2026-12-20', '2027-03-20'],
   ])('a Walmart purchase on %s can be returned until %s', (purchaseDate, expectedDate) => {
-    expect(compute('walmart', 'standard', { purchaseDate }).deadline).toEqual(buildDeadline(expectedDate));
+    expect(computeResult('walmart', 'standard', { purchaseDate }).deadline).toEqual(
+      buildDeadline(expectedDate),
+    );
   });
 
   test.each([
     ['2026-12-30', '2027-01-31'],
     ['2026-12-31', '2027-03-30'],
   ])("a Kohl's purchase on %s can be returned until %s", (purchaseDate, expectedDate) => {
-    expect(compute('kohls', 'standard', { purchaseDate }).deadline).toEqual(buildDeadline(expectedDate));
+    expect(computeResult('kohls', 'standard', { purchaseDate }).deadline).toEqual(
+      buildDeadline(expectedDate),
+    );
   });
 
   test.each([
@@ -116,7 +123,7 @@ describe('seasonal rules', () => {
     ['appleProducts', '2027-01-15'],
     ['phones', '2026-11-27'],
   ])('a November Amazon order in %s can be returned until %s', (category, expectedDate) => {
-    const { deadline } = compute('amazon', category, {
+    const { deadline } = computeResult('amazon', category, {
       purchaseDate: '2026-11-10',
       deliveryDate: '2026-11-12',
     });
@@ -124,14 +131,19 @@ describe('seasonal rules', () => {
   });
 
   test('a season does not stand in for a missing delivery date', () => {
-    expect(compute('amazon', 'standard', { purchaseDate: '2026-11-10' }).deadline).toEqual(NO_DELIVERY_DATE);
+    expect(computeResult('amazon', 'standard', { purchaseDate: '2026-11-10' }).deadline).toEqual(
+      NO_DELIVERY_DATE,
+    );
   });
 
   test.each([
     ['design-rewards', '2026-12-25'],
     [null, '2026-11-30'],
   ])("a members' season with membershipId=%s gives %s", (membershipId, expectedDate) => {
-    const { deadline } = compute('at-home', 'seasonalDecor', { purchaseDate: '2026-10-01', membershipId });
+    const { deadline } = computeResult('at-home', 'seasonalDecor', {
+      purchaseDate: '2026-10-01',
+      membershipId,
+    });
     expect(deadline).toEqual(buildDeadline(expectedDate));
   });
 
@@ -145,7 +157,7 @@ describe('seasonal rules', () => {
     expect(computeWithSeasons(null, [buildSeason('extend', '2025-05-01')])).toEqual(UNLIMITED);
   });
 
-  test('the earliest result of several matching rules wins', () => {
+  test('the earliest result of several matching rules takes precedence', () => {
     const rules = [buildSeason('replace', '2025-06-01'), buildSeason('extend', '2025-05-01')];
     expect(computeWithSeasons(30, rules)).toEqual(buildDeadline('2025-05-01'));
   });

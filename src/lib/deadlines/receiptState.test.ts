@@ -16,8 +16,8 @@ const washer = buildItemSummary('WASHER', NO_DELIVERY_DATE);
 const towel = buildItemSummary('TOWEL', UNLIMITED);
 const giftCard = buildItemSummary('GIFT CARD', NOT_RETURNABLE);
 
-const close = (item, status) => ({ ...item, status });
-const resolve = (items, today = TODAY) => resolveReceiptState(buildSummary({ items }), today);
+const closeItem = (item, status) => ({ ...item, status });
+const resolveState = (items, today = TODAY) => resolveReceiptState(buildSummary({ items }), today);
 
 test.each([
   ['2027-01-14', 'open'],
@@ -30,7 +30,7 @@ test.each([
 
 describe('resolveReceiptState', () => {
   test('the earliest open item sets the deadline', () => {
-    expect(resolve([tee, airpods])).toEqual({
+    expect(resolveState([tee, airpods])).toEqual({
       displayStatus: 'dueSoon',
       deadline: airpods.deadline,
       daysLeft: 2,
@@ -41,19 +41,19 @@ describe('resolveReceiptState', () => {
   });
 
   test('a receipt without items uses its own deadline', () => {
-    expect(resolve([])).toMatchObject({ displayStatus: 'open', daysLeft: 21, dueItemNames: [] });
+    expect(resolveState([])).toMatchObject({ displayStatus: 'open', daysLeft: 21, dueItemNames: [] });
   });
 
   test('the receipt moves on once the earliest date has passed', () => {
-    expect(resolve([tee, airpods], '2027-01-13').deadline).toEqual(tee.deadline);
+    expect(resolveState([tee, airpods], '2027-01-13').deadline).toEqual(tee.deadline);
   });
 
   test('the receipt moves on once the earliest item is returned', () => {
-    expect(resolve([tee, close(airpods, 'returned')]).deadline).toEqual(tee.deadline);
+    expect(resolveState([tee, closeItem(airpods, 'returned')]).deadline).toEqual(tee.deadline);
   });
 
   test('the receipt expires on its latest date', () => {
-    expect(resolve([tee, airpods], '2027-03-30')).toMatchObject({
+    expect(resolveState([tee, airpods], '2027-03-30')).toMatchObject({
       displayStatus: 'expired',
       deadline: tee.deadline,
       daysLeft: -1,
@@ -61,7 +61,7 @@ describe('resolveReceiptState', () => {
   });
 
   test('no time limit follows the last date and is open', () => {
-    expect(resolve([airpods, towel], '2027-02-01')).toMatchObject({
+    expect(resolveState([airpods, towel], '2027-02-01')).toMatchObject({
       displayStatus: 'open',
       deadline: UNLIMITED,
       daysLeft: null,
@@ -69,22 +69,22 @@ describe('resolveReceiptState', () => {
   });
 
   test('an unknown item takes precedence over no time limit', () => {
-    expect(resolve([towel, washer]).displayStatus).toBe('unknown');
+    expect(resolveState([towel, washer]).displayStatus).toBe('unknown');
   });
 
   test('a missing start date is reported beside an upcoming deadline', () => {
-    expect(resolve([tee, washer])).toMatchObject({
+    expect(resolveState([tee, washer])).toMatchObject({
       deadline: tee.deadline,
       missingStartDate: 'deliveryDate',
     });
   });
 
   test('a closed item does not ask for its start date', () => {
-    expect(resolve([tee, close(washer, 'kept')]).missingStartDate).toBeNull();
+    expect(resolveState([tee, closeItem(washer, 'kept')]).missingStartDate).toBeNull();
   });
 
   test('a receipt of only non-returnable items is closed', () => {
-    expect(resolve([giftCard])).toMatchObject({
+    expect(resolveState([giftCard])).toMatchObject({
       displayStatus: 'expired',
       deadline: NOT_RETURNABLE,
       daysLeft: null,
@@ -95,13 +95,13 @@ describe('resolveReceiptState', () => {
     ['kept', 'kept', 'kept'],
     ['returned', 'kept', 'returned'],
   ])('items marked %s and %s make the receipt %s', (firstStatus, secondStatus, expectedStatus) => {
-    expect(resolve([close(airpods, firstStatus), close(tee, secondStatus), giftCard]).displayStatus).toBe(
-      expectedStatus,
-    );
+    expect(
+      resolveState([closeItem(airpods, firstStatus), closeItem(tee, secondStatus), giftCard]).displayStatus,
+    ).toBe(expectedStatus);
   });
 
   test("the receipt's own closed status is shown, whatever its items say", () => {
-    const receipt = buildSummary({ status: 'kept', items: [tee, close(airpods, 'returned')] });
+    const receipt = buildSummary({ status: 'kept', items: [tee, closeItem(airpods, 'returned')] });
     expect(resolveReceiptState(receipt, TODAY)).toMatchObject({ displayStatus: 'kept', daysLeft: null });
   });
 });

@@ -13,14 +13,14 @@ const environment = buildDraftEnvironment([
   { storeKey: 'target', storeName: 'Target', membershipId: 'target-circle', windowDays: 200 },
   { storeKey: 'ross', storeName: 'Ross', membershipId: 'discontinued-club', windowDays: null },
 ]);
-const apply = (overrides, store) => applyStore(buildDraft(overrides), store, environment);
+const changeStore = (overrides, store) => applyStore(buildDraft(overrides), store, environment);
 
 test('the remembered window of an uncovered store becomes the manual deadline', () => {
-  expect(apply({}, HOME_DEPOT).manualDeadline).toEqual(NINETY_DAYS);
+  expect(changeStore({}, HOME_DEPOT).manualDeadline).toEqual(NINETY_DAYS);
 });
 
 test('a remembered window does not override a policy', () => {
-  expect(apply({}, TARGET).manualDeadline).toBeNull();
+  expect(changeStore({}, TARGET).manualDeadline).toBeNull();
 });
 
 test.each([
@@ -29,28 +29,28 @@ test.each([
 ])(
   'with a printed date of %s, the remembered window gives the manual deadline %j',
   (date, expectedDeadline) => {
-    expect(apply({ printedReturn: buildPrintedDate(date) }, HOME_DEPOT).manualDeadline).toEqual(
+    expect(changeStore({ printedReturn: buildPrintedDate(date) }, HOME_DEPOT).manualDeadline).toEqual(
       expectedDeadline,
     );
   },
 );
 
 test('a remembered membership that the policy no longer has is ignored', () => {
-  expect(apply({ ...TARGET, membershipId: 'target-circle' }, ROSS).membershipId).toBeNull();
+  expect(changeStore({ ...TARGET, membershipId: 'target-circle' }, ROSS).membershipId).toBeNull();
 });
 
 test("the previous store's remembered window is dropped", () => {
-  expect(apply({ ...HOME_DEPOT, manualDeadline: NINETY_DAYS }, ROSS).manualDeadline).toBeNull();
+  expect(changeStore({ ...HOME_DEPOT, manualDeadline: NINETY_DAYS }, ROSS).manualDeadline).toBeNull();
 });
 
 test('a deadline entered for this receipt is kept', () => {
   const manualDeadline = buildDeadline('2025-03-20');
-  expect(apply({ manualDeadline }, HOME_DEPOT).manualDeadline).toEqual(manualDeadline);
+  expect(changeStore({ manualDeadline }, HOME_DEPOT).manualDeadline).toEqual(manualDeadline);
 });
 
 test("the previous store's categories are reset, except for Not returnable", () => {
   const items = ['storeBrand', 'notReturnable'].map((categoryChoice) => buildItem({ categoryChoice }));
-  expect(apply({ ...TARGET, items }, ROSS).items.map(({ categoryChoice }) => categoryChoice)).toEqual([
+  expect(changeStore({ ...TARGET, items }, ROSS).items.map(({ categoryChoice }) => categoryChoice)).toEqual([
     'suggested',
     'notReturnable',
   ]);
@@ -58,9 +58,9 @@ test("the previous store's categories are reset, except for Not returnable", () 
 
 test('a printed date that was declined is compared with the new policy afresh', () => {
   const printedReturn = buildPrintedDate('2025-03-10', 'policy');
-  expect(apply({ printedReturn }, TARGET).printedReturn.selection).toBe('earliest');
+  expect(changeStore({ printedReturn }, TARGET).printedReturn.selection).toBe('earliest');
 });
 
 test('choosing the same store again keeps a membership that the user unticked', () => {
-  expect(apply({ ...TARGET, membershipId: null }, TARGET).membershipId).toBeNull();
+  expect(changeStore({ ...TARGET, membershipId: null }, TARGET).membershipId).toBeNull();
 });

@@ -24,11 +24,11 @@ const parsed = {
   items: [parsedItem],
   ocrText: 'TARGET',
 };
-const create = (overrides, preferences) =>
+const createScannedDraft = (overrides, preferences) =>
   createDraft({ ...parsed, ...overrides }, buildDraftEnvironment(preferences));
 
 test('the draft is prefilled with what was read', () => {
-  expect(create()).toMatchObject({
+  expect(createScannedDraft()).toMatchObject({
     merchant: 'Target',
     policyId: 'target',
     purchaseDate: '2027-01-04',
@@ -40,11 +40,13 @@ test('the draft is prefilled with what was read', () => {
 });
 
 test('several matching policies leave the choice to the user', () => {
-  expect(create({ merchant: 'Signet Jewelers', policyIds: ['kay', 'zales'] }).policyId).toBeNull();
+  expect(
+    createScannedDraft({ merchant: 'Signet Jewelers', policyIds: ['kay', 'zales'] }).policyId,
+  ).toBeNull();
 });
 
 test('a delivery date that was read ticks "Delivered later"', () => {
-  expect(create({ deliveryDate: '2027-01-07' }).isDeliveredLater).toBe(true);
+  expect(createScannedDraft({ deliveryDate: '2027-01-07' }).isDeliveredLater).toBe(true);
 });
 
 test('the membership remembered for the store is ticked', () => {
@@ -54,12 +56,12 @@ test('the membership remembered for the store is ticked', () => {
     membershipId: 'target-circle',
     windowDays: null,
   };
-  expect(create({}, [preference]).membershipId).toBe('target-circle');
+  expect(createScannedDraft({}, [preference]).membershipId).toBe('target-circle');
 });
 
 test('names and item counts are cut to the limits', () => {
   const name = 'X'.repeat(MAX_NAME_LENGTH + 1);
-  const { merchant, items } = create({
+  const { merchant, items } = createScannedDraft({
     merchant: name,
     items: Array(MAX_ITEM_COUNT + 1).fill({ ...parsedItem, name }),
   });
@@ -71,7 +73,7 @@ test('names and item counts are cut to the limits', () => {
 });
 
 test.each([-1, MAX_AMOUNT_CENTS + 1])('a total of %d cents is left empty', (totalCents) => {
-  expect(create({ totalCents }).totalCents).toBeNull();
+  expect(createScannedDraft({ totalCents }).totalCents).toBeNull();
 });
 
 test('a saved receipt converts back to the draft that it was saved from', () => {

@@ -14,68 +14,73 @@ const preferences = [
   { storeKey: 'home-depot', storeName: 'The Home Depot', membershipId: null, windowDays: 90 },
 ];
 const environment = { ...buildDraftEnvironment(preferences), today: '2027-01-10' };
-const scan = (rows) => createDraft(parseReceipt(rows, environment), environment);
-const merge = (draft, rows = BOTTOM_ROWS) => mergeScan(draft, rows, environment);
+const scanRows = (rows) => createDraft(parseReceipt(rows, environment), environment);
+const mergeIntoDraft = (draft, rows = BOTTOM_ROWS) => mergeScan(draft, rows, environment);
 const listNames = (draft) => draft.items.map(({ name }) => name);
 
 test('only the items after the overlap are appended', () => {
-  expect(listNames(merge(scan(TOP_ROWS)))).toEqual(['AIRPODS 4', 'CREW TEE', 'DESK LAMP', 'WOOL SOCKS']);
+  expect(listNames(mergeIntoDraft(scanRows(TOP_ROWS)))).toEqual([
+    'AIRPODS 4',
+    'CREW TEE',
+    'DESK LAMP',
+    'WOOL SOCKS',
+  ]);
 });
 
 test('a second identical item after the overlap is appended', () => {
-  const draft = merge(scan(TOP_ROWS), [...OVERLAP_ROWS, 'CREW TEE  12.00']);
+  const draft = mergeIntoDraft(scanRows(TOP_ROWS), [...OVERLAP_ROWS, 'CREW TEE  12.00']);
   expect(listNames(draft)).toEqual(['AIRPODS 4', 'CREW TEE', 'DESK LAMP', 'CREW TEE']);
 });
 
 test('the same photo added twice adds no item', () => {
-  const draft = merge(scan(TOP_ROWS));
-  expect(merge(draft).items).toEqual(draft.items);
+  const draft = mergeIntoDraft(scanRows(TOP_ROWS));
+  expect(mergeIntoDraft(draft).items).toEqual(draft.items);
 });
 
 test('empty fields are filled', () => {
-  expect(merge(scan(TOP_ROWS))).toMatchObject({ totalCents: 17_099, cardLast4: '1881' });
+  expect(mergeIntoDraft(scanRows(TOP_ROWS))).toMatchObject({ totalCents: 17_099, cardLast4: '1881' });
 });
 
 test('edited fields are kept', () => {
   const edits = { merchant: 'Ross', policyId: 'ross', purchaseDate: '2027-01-02', totalCents: 100 };
-  expect(merge({ ...scan(TOP_ROWS), ...edits })).toMatchObject(edits);
+  expect(mergeIntoDraft({ ...scanRows(TOP_ROWS), ...edits })).toMatchObject(edits);
 });
 
 test('a field that the user cleared stays empty', () => {
-  expect(merge({ ...scan(TOP_ROWS), purchaseDate: null }).purchaseDate).toBeNull();
+  expect(mergeIntoDraft({ ...scanRows(TOP_ROWS), purchaseDate: null }).purchaseDate).toBeNull();
 });
 
 test('renamed and removed items stay so', () => {
-  const draft = scan(TOP_ROWS);
+  const draft = scanRows(TOP_ROWS);
   const items = [draft.items[0], { ...draft.items[2], name: 'Lamp', priceCents: 2000 }];
-  expect(listNames(merge({ ...draft, items }))).toEqual(['AIRPODS 4', 'Lamp', 'WOOL SOCKS']);
+  expect(listNames(mergeIntoDraft({ ...draft, items }))).toEqual(['AIRPODS 4', 'Lamp', 'WOOL SOCKS']);
 });
 
 test('a typed item is not added again by the first photo', () => {
   const draft = buildDraft({ items: [buildItem({ name: 'Headphones', priceCents: 12_999 })] });
-  expect(listNames(merge(draft, TOP_ROWS))).toEqual(['Headphones', 'CREW TEE', 'DESK LAMP']);
+  expect(listNames(mergeIntoDraft(draft, TOP_ROWS))).toEqual(['Headphones', 'CREW TEE', 'DESK LAMP']);
 });
 
 test('the first photo of an empty draft sets the store', () => {
-  expect(merge(buildDraft({ merchant: '', policyId: null }), TOP_ROWS).policyId).toBe('target');
+  expect(mergeIntoDraft(buildDraft({ merchant: '', policyId: null }), TOP_ROWS).policyId).toBe('target');
 });
 
 test('a final sale note in the next photo reaches the item above it', () => {
-  const draft = merge(scan(TOP_ROWS), [...OVERLAP_ROWS, 'FINAL SALE', 'WOOL SOCKS  5.00']);
+  const draft = mergeIntoDraft(scanRows(TOP_ROWS), [...OVERLAP_ROWS, 'FINAL SALE', 'WOOL SOCKS  5.00']);
   expect(draft.items.map(({ isFinalSale }) => isFinalSale)).toEqual([false, false, true, false]);
 });
 
 test('an earlier printed date in the next photo withdraws the remembered window', () => {
-  const draft = scan(['THE HOME DEPOT', ...TOP_ROWS.slice(1)]);
-  const merged = merge(draft, [...BOTTOM_ROWS, 'RETURN BY 02/03/27']);
+  const draft = scanRows(['THE HOME DEPOT', ...TOP_ROWS.slice(1)]);
+  const merged = mergeIntoDraft(draft, [...BOTTOM_ROWS, 'RETURN BY 02/03/27']);
   expect([draft.manualDeadline, merged.manualDeadline]).toEqual([{ kind: 'days', dayCount: 90 }, null]);
 });
 
 test('the merged text is masked', () => {
-  expect(JSON.stringify(merge(scan(TOP_ROWS)))).not.toMatch(/4012|8888/);
+  expect(JSON.stringify(mergeIntoDraft(scanRows(TOP_ROWS)))).not.toMatch(/4012|8888/);
 });
 
 test('rows past the line limit leave the draft unchanged', () => {
-  const draft = scan(TOP_ROWS);
-  expect(merge(draft, Array(MAX_LINE_COUNT).fill('PENCIL  1.00'))).toBe(draft);
+  const draft = scanRows(TOP_ROWS);
+  expect(mergeIntoDraft(draft, Array(MAX_LINE_COUNT).fill('PENCIL  1.00'))).toBe(draft);
 });

@@ -25,7 +25,7 @@ const REDACTION_FAILED = {
 const PENDING_FOREVER = new Promise(() => {});
 
 let services;
-const scan = () => scanPhoto(services, 'file:///picked.jpg');
+const scanPickedPhoto = () => scanPhoto(services, 'file:///picked.jpg');
 
 function setResults(...results) {
   const recognizeLines = jest.spyOn(services.textRecognizer, 'recognizeLines');
@@ -42,7 +42,7 @@ afterEach(() => jest.useRealTimers());
 describe('recognition', () => {
   test('a receipt gives its rows and the compressed photo', async () => {
     setResults([storeLine]);
-    expect(await scan()).toEqual({
+    expect(await scanPickedPhoto()).toEqual({
       kind: 'recognized',
       rows: ['MAPLE TOYS'],
       photo: { kind: 'ready', uri: expect.stringContaining('compressed'), isRedacted: false },
@@ -50,30 +50,30 @@ describe('recognition', () => {
   });
 
   test('the text is read from the full-resolution copy', async () => {
-    await scan();
+    await scanPickedPhoto();
     expect(services.textRecognizer.recognizedUris).toEqual([expect.stringContaining('upright')]);
   });
 
   test('a photo without text is unreadable but is kept', async () => {
     setResults([{ text: ' ' }]);
-    expect(await scan()).toMatchObject({ kind: 'unreadable', photo: { kind: 'ready' } });
+    expect(await scanPickedPhoto()).toMatchObject({ kind: 'unreadable', photo: { kind: 'ready' } });
   });
 
   test('an image that cannot be decoded is unreadable', async () => {
     services.imageProcessor.error = new Error('Corrupt JPEG');
-    expect(await scan()).toEqual(NOT_CHECKED);
+    expect(await scanPickedPhoto()).toEqual(NOT_CHECKED);
   });
 
   test('a recognizer error is recorded and withholds the photo', async () => {
     const error = new Error('Recognizer failed');
     services.textRecognizer.setError(error);
-    expect(await scan()).toEqual(NOT_CHECKED);
+    expect(await scanPickedPhoto()).toEqual(NOT_CHECKED);
     expect(services.errorLog.entries).toEqual([{ operation: 'recognizePhoto', error }]);
   });
 
   test('too many lines are unreadable', async () => {
     setResults(Array(MAX_LINE_COUNT + 1).fill(storeLine));
-    expect(await scan()).toEqual(NOT_CHECKED);
+    expect(await scanPickedPhoto()).toEqual(NOT_CHECKED);
   });
 
   test.each([
@@ -82,7 +82,7 @@ describe('recognition', () => {
   ])('a result after %d ms is %s', async (delayMilliseconds, expectedKind) => {
     services.textRecognizer.setLines([storeLine]);
     services.textRecognizer.delayMilliseconds = delayMilliseconds;
-    const result = scan();
+    const result = scanPickedPhoto();
     await jest.runAllTimersAsync();
     expect((await result).kind).toBe(expectedKind);
   });
@@ -90,14 +90,14 @@ describe('recognition', () => {
   test('a failed compression keeps the rows', async () => {
     setResults([storeLine]);
     jest.spyOn(services.imageProcessor, 'compressImage').mockRejectedValue(new Error('Disk full'));
-    expect(await scan()).toMatchObject({ kind: 'recognized', photo: { kind: 'withheld' } });
+    expect(await scanPickedPhoto()).toMatchObject({ kind: 'recognized', photo: { kind: 'withheld' } });
   });
 });
 
 describe('a full card number', () => {
   test('the painted copy is the one to store', async () => {
     setResults([storeLine, cardLine], [storeLine]);
-    expect((await scan()).photo).toEqual({
+    expect((await scanPickedPhoto()).photo).toEqual({
       kind: 'ready',
       uri: expect.stringContaining('redacted'),
       isRedacted: true,
@@ -107,7 +107,7 @@ describe('a full card number', () => {
   test('its region is scaled to the compressed photo', async () => {
     services.imageProcessor.sourceSize = { width: 3000, height: 4000 };
     setResults([storeLine, cardLine], [storeLine]);
-    await scan();
+    await scanPickedPhoto();
     const [{ x, y, width, height }] = findCardNumberRegions([storeLine, cardLine]);
     expect(services.photoRedactor.requests).toMatchObject([
       {
@@ -123,7 +123,7 @@ describe('a full card number', () => {
     ['is not recognized before the timeout', PENDING_FOREVER],
   ])('the photo is withheld if the painted copy %s', async (_title, secondResult) => {
     setResults([storeLine, cardLine], secondResult);
-    const result = scan();
+    const result = scanPickedPhoto();
     await jest.runAllTimersAsync();
     expect(await result).toEqual(REDACTION_FAILED);
   });
@@ -131,11 +131,11 @@ describe('a full card number', () => {
   test('the photo is withheld if painting fails', async () => {
     setResults([storeLine, cardLine]);
     services.photoRedactor.error = new Error('Capture failed');
-    expect(await scan()).toEqual(REDACTION_FAILED);
+    expect(await scanPickedPhoto()).toEqual(REDACTION_FAILED);
   });
 
   test('the photo is withheld if the number has no geometry', async () => {
     setResults([{ text: storeLine.text }, { text: cardLine.text }]);
-    expect(await scan()).toEqual(REDACTION_FAILED);
+    expect(await scanPickedPhoto()).toEqual(REDACTION_FAILED);
   });
 });

@@ -1,19 +1,19 @@
 import { buildDraft, buildItem, buildPrintedDate } from '@test/factories/drafts';
 
-import { appendPhoto, assignCategory, putItem, removeItem, selectPrintedReturn } from './draftEdits';
+import { appendPhoto, assignCategory, upsertItem, removeItem, selectPrintedReturn } from './draftEdits';
 
 const towel = buildItem({ name: 'Towel', printedReturn: buildPrintedDate('2025-03-10') });
 const lamp = buildItem({ name: 'Lamp' });
 const draft = buildDraft({ items: [towel, lamp], printedReturn: buildPrintedDate('2025-04-15') });
 
-test('putItem replaces an item at its index', () => {
+test('upsertItem replaces an item at its index', () => {
   const renamed = { ...towel, name: 'Beach towel' };
-  expect(putItem(draft, renamed).items).toEqual([renamed, lamp]);
+  expect(upsertItem(draft, renamed).items).toEqual([renamed, lamp]);
 });
 
-test('putItem appends an item with a new id', () => {
+test('upsertItem appends an item with a new id', () => {
   const secondLamp = buildItem({ name: 'Lamp' });
-  expect(putItem(draft, secondLamp).items).toEqual([towel, lamp, secondLamp]);
+  expect(upsertItem(draft, secondLamp).items).toEqual([towel, lamp, secondLamp]);
 });
 
 test('removeItem keeps the other items', () => {

@@ -3,7 +3,7 @@ import type { ScannedPhoto } from '@/lib/drafts/scanPhoto';
 import type { DraftItem, ReceiptDraft } from '@/lib/receipts/types';
 
 /** Replaces the item that has the same id, or appends it. */
-export function putItem(draft: ReceiptDraft, item: DraftItem): ReceiptDraft {
+export function upsertItem(draft: ReceiptDraft, item: DraftItem): ReceiptDraft {
   const isKnown = draft.items.some(({ id }) => id === item.id);
   const items = isKnown
     ? draft.items.map((other) => (other.id === item.id ? item : other))
@@ -21,10 +21,11 @@ export function selectPrintedReturn(
   item: DraftItem | null,
   selection: PrintedReturn['selection'],
 ): ReceiptDraft {
-  const select = (printedReturn: PrintedReturn | null) => printedReturn && { ...printedReturn, selection };
+  const applySelection = (printedReturn: PrintedReturn | null) =>
+    printedReturn && { ...printedReturn, selection };
   return item
-    ? putItem(draft, { ...item, printedReturn: select(item.printedReturn) })
-    : { ...draft, printedReturn: select(draft.printedReturn) };
+    ? upsertItem(draft, { ...item, printedReturn: applySelection(item.printedReturn) })
+    : { ...draft, printedReturn: applySelection(draft.printedReturn) };
 }
 
 /** A withheld photo leaves the draft unchanged. */
@@ -40,5 +41,5 @@ export function assignCategory(
   categoryChoice: ItemCategory,
 ): ReceiptDraft {
   if (draft.items.length === 0) return { ...draft, categoryChoice };
-  return items.reduce((current, item) => putItem(current, { ...item, categoryChoice }), draft);
+  return items.reduce((current, item) => upsertItem(current, { ...item, categoryChoice }), draft);
 }

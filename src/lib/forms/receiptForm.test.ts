@@ -64,7 +64,7 @@ describe('conversion', () => {
     { totalCents: 0, cardLast4: '0042' },
     { manualDeadline: { kind: 'date', date: '2025-03-11' } },
     { manualDeadline: { kind: 'days', dayCount: 14 } },
-  ])('a draft with %j survives a round trip', (overrides) => {
+  ])('a draft with %j is unchanged by a round trip', (overrides) => {
     const draft = buildDraft(overrides);
     expect(convertFormValues(convertToFormValues(draft))).toEqual(draft);
   });

@@ -24,7 +24,7 @@ function parseDayCount(text: string): number | null {
 const isBeforePurchase = (date: CalendarDate | null, { purchaseDate }: ReceiptFormValues) =>
   date !== null && purchaseDate !== null && date < purchaseDate;
 
-const requireOfField = (
+const createFieldCheck = (
   field: keyof ReceiptFormValues,
   error: string,
   isValid: (values: ReceiptFormValues) => boolean,
@@ -32,29 +32,29 @@ const requireOfField = (
 
 /** Messages are keys of `review.errors`. */
 export const receiptFormSchema = z.custom<ReceiptFormValues>().check(
-  requireOfField('merchant', 'storeRequired', ({ merchant }) => merchantSchema.safeParse(merchant).success),
+  createFieldCheck('merchant', 'storeRequired', ({ merchant }) => merchantSchema.safeParse(merchant).success),
   z.property('totalText', amountTextSchema),
-  requireOfField(
+  createFieldCheck(
     'cardText',
     'cardInvalid',
     ({ cardText }) => cardText === '' || cardLast4Schema.safeParse(cardText).success,
   ),
-  requireOfField(
+  createFieldCheck(
     'deliveryDate',
     'beforePurchase',
     (values) => !isBeforePurchase(values.deliveryDate, values),
   ),
-  requireOfField(
+  createFieldCheck(
     'manualDate',
     'dateRequired',
     (values) => values.manualMode !== 'date' || values.manualDate !== null,
   ),
-  requireOfField(
+  createFieldCheck(
     'manualDate',
     'beforePurchase',
     (values) => values.manualMode !== 'date' || !isBeforePurchase(values.manualDate, values),
   ),
-  requireOfField(
+  createFieldCheck(
     'manualDaysText',
     'daysInvalid',
     (values) => values.manualMode !== 'days' || parseDayCount(values.manualDaysText) !== null,

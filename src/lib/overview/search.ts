@@ -3,7 +3,7 @@ import type { ReceiptSummary } from '@/lib/receipts/types';
 
 import type { ReceiptEntry } from './sections';
 
-/** Survives `foldText` and cannot be typed, so no word matches across two names. */
+/** Is unchanged by `foldText` and cannot be typed, so no word matches across two names. */
 const NAME_SEPARATOR = '\0';
 
 const searchTextCache = new WeakMap<ReceiptSummary, string>();

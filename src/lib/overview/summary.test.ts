@@ -13,47 +13,51 @@ const airpods = buildItemSummary('AIRPODS', buildDeadline('2027-01-12'), { price
 const tee = buildItemSummary('TEE', buildDeadline('2027-03-29'), { priceCents: 1200 });
 const target = { totalCents: 15_000, items: [airpods, tee] };
 
-const inDollars = (cents) => [{ currency: 'USD', cents }];
-const summarize = (receipts, today = '2027-01-10') =>
+const buildDollarAmounts = (cents) => [{ currency: 'USD', cents }];
+const computeSummary = (receipts, today = '2027-01-10') =>
   summarizeReceipts(createEntries(receipts.map(buildSummary), today), today);
 
 test('a wholly open receipt counts its total', () => {
-  expect(summarize([target])).toMatchObject({ returnable: inDollars(15_000), returned: [], openCount: 1 });
+  expect(computeSummary([target])).toMatchObject({
+    returnable: buildDollarAmounts(15_000),
+    returned: [],
+    openCount: 1,
+  });
 });
 
 test('this week counts only the items due within seven days', () => {
-  expect(summarize([target]).thisWeek).toEqual(inDollars(12_999));
+  expect(computeSummary([target]).thisWeek).toEqual(buildDollarAmounts(12_999));
 });
 
 test('a partly expired receipt counts the prices of its remaining items', () => {
-  expect(summarize([target], '2027-01-13').returnable).toEqual(inDollars(1200));
+  expect(computeSummary([target], '2027-01-13').returnable).toEqual(buildDollarAmounts(1200));
 });
 
 test('a partly returned receipt is split by item price', () => {
-  expect(summarize([{ ...target, items: [{ ...airpods, status: 'returned' }, tee] }])).toMatchObject({
-    returnable: inDollars(1200),
-    returned: inDollars(12_999),
+  expect(computeSummary([{ ...target, items: [{ ...airpods, status: 'returned' }, tee] }])).toMatchObject({
+    returnable: buildDollarAmounts(1200),
+    returned: buildDollarAmounts(12_999),
   });
 });
 
 test('a wholly returned receipt counts its total as returned', () => {
-  expect(summarize([{ ...target, status: 'returned' }])).toMatchObject({
+  expect(computeSummary([{ ...target, status: 'returned' }])).toMatchObject({
     returnable: [],
-    returned: inDollars(15_000),
+    returned: buildDollarAmounts(15_000),
     openCount: 0,
   });
 });
 
 test('part of a discounted receipt never counts for more than its total', () => {
-  expect(summarize([{ ...target, totalCents: 9000 }]).thisWeek).toEqual(inDollars(9000));
+  expect(computeSummary([{ ...target, totalCents: 9000 }]).thisWeek).toEqual(buildDollarAmounts(9000));
 });
 
 test('a receipt without a total counts its item prices', () => {
-  expect(summarize([{ ...target, totalCents: null }]).returnable).toEqual(inDollars(14_199));
+  expect(computeSummary([{ ...target, totalCents: null }]).returnable).toEqual(buildDollarAmounts(14_199));
 });
 
 test('an unknown deadline is not returnable money', () => {
-  expect(summarize([{ deadline: NO_POLICY }])).toMatchObject({
+  expect(computeSummary([{ deadline: NO_POLICY }])).toMatchObject({
     returnable: [],
     openCount: 0,
     nextEntry: null,
@@ -61,15 +65,16 @@ test('an unknown deadline is not returnable money', () => {
 });
 
 test('no time limit is returnable money without a next deadline', () => {
-  expect(summarize([{ deadline: UNLIMITED }])).toMatchObject({
-    returnable: inDollars(2500),
+  expect(computeSummary([{ deadline: UNLIMITED }])).toMatchObject({
+    returnable: buildDollarAmounts(2500),
     nextEntry: null,
   });
 });
 
 test('currencies are summed separately, largest first', () => {
   expect(
-    summarize([{ totalCents: 100 }, { totalCents: 900, currency: 'MXN' }, { totalCents: 200 }]).returnable,
+    computeSummary([{ totalCents: 100 }, { totalCents: 900, currency: 'MXN' }, { totalCents: 200 }])
+      .returnable,
   ).toEqual([
     { currency: 'MXN', cents: 900 },
     { currency: 'USD', cents: 300 },
@@ -77,5 +82,5 @@ test('currencies are summed separately, largest first', () => {
 });
 
 test('the next entry has the nearest deadline', () => {
-  expect(summarize([{ id: 'later' }, { ...target, id: 'sooner' }]).nextEntry.receipt.id).toBe('sooner');
+  expect(computeSummary([{ id: 'later' }, { ...target, id: 'sooner' }]).nextEntry.receipt.id).toBe('sooner');
 });

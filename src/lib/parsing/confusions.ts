@@ -1,4 +1,4 @@
-/** Characters that OCR confuses in till fonts. The first of each class stands for the rest. */
+/** Characters that OCR confuses in receipt fonts. The first of each class stands for the rest. */
 const CONFUSION_CLASSES = ['OAEQD0', 'ILT1!|', 'S5$', 'B8', 'G69', 'MNHW', 'UVY', 'Z2'];
 
 /** Indexed by ASCII code. */

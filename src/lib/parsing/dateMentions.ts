@@ -56,7 +56,7 @@ const MONTH_BY_NAME = new Map(
 
 /** Letters in a numeric date, as in O1/l5/27. */
 const MISREAD_NUMERIC_DATE = /(?<![A-Z])[\dOILSB]{1,2}\/[\dOILSB]{1,2}\/(?:2[0O][\dOILSB]{2}|[\dOILSB]{2})/g;
-// Cheap tests that spare most rows the forms.
+// Prefilters that skip the date patterns for most rows.
 const NUMERIC_HINT = /\d[.-]\d\d?[.-]\d\d|[\dOILSB] ?\/ ?[\dOILSB]|\d {1,2}\d\d?:\d\d/;
 const NAMED_HINT =
   /(?:JA[NHM]|FE[B8]|[MHN]A[RYV]|APR|JU[NLHM]|AU[G6]|[S5]EP|[O0]C[TI]|[NMH][O0][VU]|DEC)[A-Z]{0,6}[ ./'-]{0,3}\d/;

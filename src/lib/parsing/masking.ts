@@ -1,4 +1,4 @@
-/** Tills mask with `*` or `X`, so this character marks the digits that the app removed. */
+/** Registers mask with `*` or `X`, so this character marks the digits that the app removed. */
 export const MASK_CHARACTER = '•';
 
 const VISIBLE_DIGIT_COUNT = 4;
@@ -17,7 +17,7 @@ const DIGIT_GROUPS =
   /(?<![\d０-９])[\d０-９]+(?:(?:(?:[^\S\n]|[-–—_]){1,12}(?!\d{1,3}[.,:/]\d\d?(?!\d)|20\d\d-\d\d-\d\d(?![\d-]))|[.,/·](?=\d{3})|(?<=\d{4})[ -]?\r?\n(?=\d{4}(?!-\d\d-)))[\d０-９]+)+/g;
 /** Four groups of four in which OCR read some digits as letters. */
 const MISREAD_GROUPS = /\b[\dOoIlSBZ]{4}(?:[ -]{0,2}[\dOoIlSBZ]{4}){3}\b/g;
-/** The issuer digits that some tills print before the masked middle, as in 401288******1881. */
+/** The issuer digits that some registers print before the masked middle, as in 401288******1881. */
 const ISSUER_PREFIX = /\d{4}(?:[ -]?\d{2,4})?(?=[ -]?(?:[*Xx#][ -]?){4,10}\d{4})/g;
 
 const countDigits = (text: string) => text.replace(NON_DIGITS, '').length;

@@ -111,7 +111,7 @@ describe('properties', () => {
     );
   });
 
-  it('lets no card number survive, in any grouping and on any row', () => {
+  it('masks every card number, in any grouping and on any row', () => {
     const cardNumber = fc.stringMatching(/^[3-6]\d{12,18}$/);
     const separator = fc.constantFrom('', ' ', '  ', '-', ' - ');
     fc.assert(

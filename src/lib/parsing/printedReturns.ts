@@ -8,7 +8,7 @@ import { findReturnPeriods, namesProductCategory } from './returnPeriods';
 import { getSentence } from './sentences';
 import type { ParsedReturnTerm } from './types';
 
-/** No till prints a last day further away than this: the year was misread. */
+/** No receipt prints a last day further away than this: the year was misread. */
 const MAX_DAY_COUNT = 400;
 /** "Purchases from A to B may be returned through C" spans this many rows at most. */
 const PERIOD_ROW_COUNT = 3;

@@ -11,8 +11,8 @@ export interface BoxPair {
 
 /** Boxes are compared with this many neighbors only, which keeps the cost linear. */
 export const NEIGHBOR_COUNT = 12;
-/** A box that is steeper than this is a stamp or text on the back of the paper. */
 
+/** A box that is steeper than this is a stamp or text on the back of the paper. */
 const MAX_SLOPE = 0.5;
 
 const MAX_CORRECTION = 0.12;

@@ -1,7 +1,7 @@
 import type { ReceiptRow } from './receiptRows';
 import { LOOSE_TOTAL, type RowKind } from './vocabulary/rowKinds';
 
-/** What speaks for an amount being the total. Each kind counts once per amount, and the highest sum wins. */
+/** Evidence that an amount is the total. Each kind counts once per amount, and the highest sum is selected. */
 const EVIDENCE_WEIGHTS = {
   totalLabel: 3,
   firstTotalLabel: 0.5,

@@ -3,7 +3,8 @@ import { getBundledPolicy } from '@test/factories/policies';
 
 import { suggestCategory } from './suggestCategory';
 
-const suggest = (policyId, overrides) => suggestCategory(getBundledPolicy(policyId), buildItem(overrides));
+const getSuggestion = (policyId, overrides) =>
+  suggestCategory(getBundledPolicy(policyId), buildItem(overrides));
 
 test.each([
   ['target', 'AIRPODS 4', 'appleProducts'],
@@ -50,7 +51,7 @@ test.each([
   ['lenovo', 'MOTOROLA EDGE', 'phones'],
   ['tractor-supply', 'TOMATO PLANT', 'plants'],
 ])('at %s, %s is suggested as %s', (policyId, name, expectedCategory) => {
-  expect(suggest(policyId, { name })).toBe(expectedCategory);
+  expect(getSuggestion(policyId, { name })).toBe(expectedCategory);
 });
 
 test.each([
@@ -74,54 +75,56 @@ test.each([
   ['bjs', 'MATTRESS PAD'],
   ['gamestop', 'PS5 CONSOLE'],
 ])('at %s, %s keeps the standard window', (policyId, name) => {
-  expect(suggest(policyId, { name })).toBe('standard');
+  expect(getSuggestion(policyId, { name })).toBe('standard');
 });
 
 test('a washer that costs cents is hardware', () => {
-  expect(suggest('menards', { name: '1/4 WASHER', priceCents: 19 })).toBe('standard');
+  expect(getSuggestion('menards', { name: '1/4 WASHER', priceCents: 19 })).toBe('standard');
 });
 
 test('a low price does not lengthen the window of an unambiguous name', () => {
-  expect(suggest('walmart', { name: 'SHARK VACUUM', priceCents: 1250 })).toBe('vacuums');
+  expect(getSuggestion('walmart', { name: 'SHARK VACUUM', priceCents: 1250 })).toBe('vacuums');
 });
 
 test('an expensive item that names its case is the device', () => {
-  expect(suggest('target', { name: 'AIRPODS PRO MAGSAFE CASE', priceCents: 24_999 })).toBe('appleProducts');
+  expect(getSuggestion('target', { name: 'AIRPODS PRO MAGSAFE CASE', priceCents: 24_999 })).toBe(
+    'appleProducts',
+  );
 });
 
 test.each([
   ['APPLE MXP63LL/A', 'appleProducts'],
   ['VIZIO V505', 'electronics'],
 ])('an expensive %s is classified by its brand', (name, expectedCategory) => {
-  expect(suggest('target', { name, priceCents: 17_999 })).toBe(expectedCategory);
+  expect(getSuggestion('target', { name, priceCents: 17_999 })).toBe(expectedCategory);
 });
 
 test('the department heading classifies an unknown name', () => {
-  expect(suggest('target', { name: 'WH1000XM5', department: 'ELECTRONICS' })).toBe('electronics');
+  expect(getSuggestion('target', { name: 'WH1000XM5', department: 'ELECTRONICS' })).toBe('electronics');
 });
 
 test('the name is more specific than the department heading', () => {
-  expect(suggest('target', { name: 'AIRPODS', department: 'ELECTRONICS' })).toBe('appleProducts');
+  expect(getSuggestion('target', { name: 'AIRPODS', department: 'ELECTRONICS' })).toBe('appleProducts');
 });
 
 test('a rule as long as the standard window is suggested', () => {
-  expect(suggest('rei', { name: 'GARMIN GPS' })).toBe('electronics');
+  expect(getSuggestion('rei', { name: 'GARMIN GPS' })).toBe('electronics');
 });
 
 test('a rule longer than the standard window is not suggested', () => {
-  expect(suggest('amazon', { name: 'Queen mattress' })).toBe('standard');
+  expect(getSuggestion('amazon', { name: 'Queen mattress' })).toBe('standard');
 });
 
 test.each([
   ['target', 'notReturnable'],
   ['ross', 'standard'],
 ])('a gift card at %s is %s', (policyId, expectedCategory) => {
-  expect(suggest(policyId, { name: 'APPLE GIFT CARD' })).toBe(expectedCategory);
+  expect(getSuggestion(policyId, { name: 'APPLE GIFT CARD' })).toBe(expectedCategory);
 });
 
 test.each([
   ['gap', 'notReturnable'],
   ['ross', 'standard'],
 ])('a final sale line at %s is %s', (policyId, expectedCategory) => {
-  expect(suggest(policyId, { isFinalSale: true })).toBe(expectedCategory);
+  expect(getSuggestion(policyId, { isFinalSale: true })).toBe(expectedCategory);
 });

@@ -3,7 +3,7 @@ import type { ItemCategory } from '@/lib/deadlines/types';
 import { classifyItem, isGiftCard, isMarkedFinalSale, type ItemDescription } from './classifyItem';
 import type { CategoryId, CategoryRule, ReturnPolicy } from './types';
 
-/** Most specific first. Among the remaining categories, `electronics` included, the shortest window wins. */
+/** Most specific first. Among the remaining categories, `electronics` included, the shortest window takes precedence. */
 const SPECIFIC_CATEGORY_IDS: CategoryId[] = [
   'preOwnedOrOpenBox',
   'phones',

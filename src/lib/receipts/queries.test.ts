@@ -77,7 +77,7 @@ describe('the next reminder time', () => {
     expect(await getNextReminderTime(context, 'shop')).toBeNull();
   });
 
-  test('is known for a receipt whose reminders wait for room under the OS limit', async () => {
+  test('is known for a receipt whose reminders are deferred by the OS limit', async () => {
     for (let index = 0; index < 15; index++) {
       await saveReceipt(context, createShopDraft('2025-03-20', { id: `sooner-${index}` }));
     }

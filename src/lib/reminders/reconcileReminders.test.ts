@@ -98,7 +98,7 @@ test('no row is written without permission, and granting it schedules the remind
   expect(listOffsets(scheduler.listScheduled())).toEqual([7, 3, 1, 0]);
 });
 
-test('one refused request is logged, spares the others and is repeated by the next call', async () => {
+test('one refused request is logged, does not stop the others and is repeated by the next call', async () => {
   jest.spyOn(scheduler, 'schedule').mockRejectedValueOnce(new Error('refused'));
   await saveShopReceipt();
   expect(listOffsets(scheduler.listScheduled())).toEqual([3, 1, 0]);

@@ -60,7 +60,7 @@ async function scheduleReminder(
 }
 
 /** Runs `task` on every input, whichever of them fail. Logs the first failure, and returns whether none failed. */
-async function runAll<Input>(
+async function runAllSettled<Input>(
   { errorLog }: AppContext,
   operation: string,
   inputs: Input[],
@@ -84,21 +84,21 @@ async function applyPlan(context: AppContext): Promise<void> {
   const pendingById = new Map(pending.map((row) => [row.id, row]));
   const changedRows = new Map(finished.map((row) => [row.id, row]));
 
-  // Cancelling comes first, to make room under the OS limit.
+  // Cancelling comes first, to stay within the OS limit.
   const plannedOsIds = new Set(plan.map(({ id }) => pendingById.get(id)?.osNotificationId));
   const unplannedOsIds = [...pendingIds].filter((osId) => !plannedOsIds.has(osId));
-  await runAll(context, 'cancelReminder', unplannedOsIds, async (osId) => {
+  await runAllSettled(context, 'cancelReminder', unplannedOsIds, async (osId) => {
     await scheduler.cancel(osId);
     const row = pending.find(({ osNotificationId }) => osNotificationId === osId);
     if (row) changedRows.set(row.id, { ...row, state: 'cancelled' });
   });
 
-  // After an Android force-stop the OS lists alarms that it has dropped, so a new process trusts none of them.
+  // After an Android force-stop the OS lists alarms that it has dropped, so a new process reschedules all of them.
   const outdated = plan.filter(({ id, fireAt, message }) => {
     const row = pendingById.get(id);
     return !context.hasRescheduledAll || row?.fireAt !== fireAt || row.message !== JSON.stringify(message);
   });
-  const isComplete = await runAll(context, 'scheduleReminder', outdated, async (planned) => {
+  const isComplete = await runAllSettled(context, 'scheduleReminder', outdated, async (planned) => {
     const row = await scheduleReminder(context, planned, now);
     if (row) changedRows.set(row.id, row);
   });

@@ -3,7 +3,7 @@ import { openTestContext, restartApp } from '@test/fixtures/testContext';
 import { loadSettings, saveSettings } from './settings';
 import { DEFAULT_SETTINGS } from './types';
 
-test('changed settings survive a restart, and the others keep their defaults', async () => {
+test('changed settings persist across a restart, and the others keep their defaults', async () => {
   const context = await openTestContext();
 
   await saveSettings(context, { language: 'zh', remindersEnabled: false });

@@ -22,7 +22,7 @@ test('a ticked membership is remembered', async () => {
   ]);
 });
 
-test('a new receipt without the tick forgets the membership', async () => {
+test('a new receipt without a membershipId removes the stored membership', async () => {
   await saveReceipt(context, createMegamartDraft({ membershipId: 'plus' }));
 
   await saveReceipt(context, createMegamartDraft({ id: 'later' }));

@@ -39,7 +39,7 @@ function importText(context, text) {
   return importReceipts(context);
 }
 
-const transfer = async (source, target) => importText(target, await exportText(source));
+const transferReceipts = async (source, target) => importText(target, await exportText(source));
 const createCounts = (addedCount, updatedCount, unchangedCount) => ({
   kind: 'imported',
   addedCount,
@@ -48,7 +48,7 @@ const createCounts = (addedCount, updatedCount, unchangedCount) => ({
 });
 
 test('a new phone gets the receipts, preferences and reminders, without the local fields', async () => {
-  expect(await transfer(oldPhone, newPhone)).toEqual(createCounts(1, 0, 0));
+  expect(await transferReceipts(oldPhone, newPhone)).toEqual(createCounts(1, 0, 0));
 
   expect(await getReceipt(newPhone, 'mega')).toEqual({
     ...(await getReceipt(oldPhone, 'mega')),
@@ -65,24 +65,24 @@ test('receipts from the bundled stores export the same file after a transfer', a
   source.reminderScheduler.permission = 'denied';
   for (const draft of createRandomDrafts(100, '2026-01-01', 1)) await saveReceipt(source, draft);
 
-  await transfer(source, newPhone);
+  await transferReceipts(source, newPhone);
 
   expect(await exportText(newPhone)).toBe(await exportText(source));
 });
 
 test('importing the same file again changes nothing', async () => {
-  await transfer(oldPhone, newPhone);
+  await transferReceipts(oldPhone, newPhone);
 
-  expect(await transfer(oldPhone, newPhone)).toEqual(createCounts(0, 0, 1));
+  expect(await transferReceipts(oldPhone, newPhone)).toEqual(createCounts(0, 0, 1));
   expect(await listReceipts(newPhone)).toHaveLength(1);
 });
 
 test('a newer copy replaces the receipt but keeps its photo, OCR text and card digits', async () => {
   const { photoFileNames, ocrText, cardLast4 } = await getReceipt(oldPhone, 'mega');
-  await transfer(oldPhone, newPhone);
+  await transferReceipts(oldPhone, newPhone);
   await editReceipt(newPhone, 'mega', { totalCents: 1, items: [] });
 
-  expect(await transfer(newPhone, oldPhone)).toEqual(createCounts(0, 1, 0));
+  expect(await transferReceipts(newPhone, oldPhone)).toEqual(createCounts(0, 1, 0));
 
   const expected = { totalCents: 1, items: [], photoFileNames, ocrText, cardLast4 };
   expect(await getReceipt(oldPhone, 'mega')).toMatchObject(expected);
@@ -97,11 +97,11 @@ test('an older copy does not undo a status change', async () => {
   expect((await getReceipt(oldPhone, 'mega')).items[1].status).toBe('kept');
 });
 
-test("a store's local preference wins", async () => {
+test("a store's local preference takes precedence", async () => {
   await saveReceipt(oldPhone, createShopDraft('', { manualDeadline: { kind: 'days', dayCount: 30 } }));
   await saveReceipt(newPhone, createShopDraft('', { manualDeadline: { kind: 'days', dayCount: 14 } }));
 
-  await transfer(oldPhone, newPhone);
+  await transferReceipts(oldPhone, newPhone);
 
   expect(await listStorePreferences(newPhone)).toMatchObject([{ windowDays: 14 }, { membershipId: 'plus' }]);
 });

@@ -21,7 +21,7 @@ function convertToReceipt(exported: ExportedReceipt): Receipt {
   return { ...maskReceipt(exported, maskDigits), cardLast4: null, photoFileNames: [], ocrText: '' };
 }
 
-/** Of two receipts with one id, the one with the later `updatedAt` wins. */
+/** Of two receipts with one id, the one with the later `updatedAt` takes precedence. */
 async function mergeFile({ database }: AppContext, file: ExportFile): Promise<ImportResult> {
   const localUpdateTimes = await database.read(selectUpdateTimes);
   const newer = file.receipts.filter(

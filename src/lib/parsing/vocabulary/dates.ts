@@ -46,7 +46,7 @@ export const RANGE_CONNECTOR = /^[\s,]{0,3}(?:-|TO|AND|&|THRU|THROUGH)\s{0,3}$/;
 
 export const RETURN_WORD = /RETURN|REFUND|EXCHANGE|POLICY EXPIR|RECEIPT EXPIR/g;
 
-/** Things other than returns that have a last day. */
+/** Subjects other than returns that have an expiry date. */
 export const OFFER_WORD =
   /COUPON|OFFER|SURVEY|FEEDBACK|SWEEPSTAKE|TO WIN|POINTS|REWARD|BUCKS|'S CASH|SUPER ?CASH|CERTIFICATE|REDEEM|REBATE|PROMO|[%\d] ?OFF\b|NEXT (?:PURCHASE|VISIT|ORDER)|ADJUST|PRICE ?MATCH|WARRANTY|MEMBERSHIP|TRIAL|LAYAWAY|PICK ?UP/g;
 

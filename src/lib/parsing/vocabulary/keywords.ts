@@ -12,7 +12,7 @@ export const KEYWORDS = `
 
 /**
  * Keywords that few ordinary words resemble, with the number of arbitrary edits that each tolerates. A misreading
- * still contains `fragment`, which spares other words the edit distance.
+ * still contains `fragment`, which skips the edit distance for other words.
  */
 export const EDIT_TOLERANT_KEYWORDS = [
   { keyword: 'SUBTOTAL', editLimit: 2, fragment: /^[S5]U|U[B8]|[TI][O0][TI]/ },
