@@ -20,9 +20,9 @@ export function useDeadlineTexts() {
       : t(`policyTerms.categories.${category}`);
   };
 
-  /** A program's name is a brand and stays in English, except for the word between two names. */
+  /** A program's name is a brand and stays in English. The ordinary words around it do not. */
   const describeProgram = (programName: string) =>
-    programName.replace(' or ', t('common.alternativeSeparator'));
+    programName.replace(/ Member$/, '').replace(' or ', t('common.alternativeSeparator'));
 
   const describeDeadline = (deadline: Deadline, style?: 'weekdayShort') =>
     deadline.kind === 'date' ? formatCompactDate(deadline.date, style) : t(`deadline.${deadline.kind}`);

@@ -7,6 +7,7 @@ import { PressableScale } from '@/components/ui/PressableScale';
 import { PaperLine } from '@/components/ui/ReceiptPaper';
 import { spacing } from '@/constants/theme';
 import { useDeadlineTexts } from '@/hooks/useDeadlineTexts';
+import { useToday } from '@/hooks/useToday';
 import type { DeadlineResult } from '@/lib/deadlines/types';
 import { getWindowDays } from '@/lib/deadlines/windowOptions';
 import { formatAmountText } from '@/lib/formatting/amountText';
@@ -22,23 +23,21 @@ export function EditableItemRow({
   const { t } = useTranslation();
   const { describeCategory, describeWindow, describeDeadline } = useDeadlineTexts();
   const { category, deadline, reasoning } = item;
+  const today = useToday();
+  const hasPolicyWindow = reasoning[0]?.key === 'window';
   const tone = category === 'standard' ? 'textMuted' : 'warning';
   const price = formatAmountText(item.priceCents);
 
-  /** A window in days, unless a date has replaced it: a manual, printed or holiday date. */
-  const describeItemWindow = () => {
-    if (reasoning[0]?.key !== 'window') {
-      return deadline.kind === 'date'
-        ? t('deadline.until', { date: describeDeadline(deadline) })
-        : describeDeadline(deadline);
-    }
-    const isReplaced = reasoning.some(({ key }) => key === 'seasonal' || key === 'printed');
-    const term = isReplaced
-      ? t('deadline.until', { date: describeDeadline(deadline) })
-      : describeWindow(getWindowDays(reasoning));
-    return `${describeCategory(category)} · ${term}`;
+  /** A window in days, unless it has closed or a date has replaced it: a manual, printed or holiday date. */
+  const describeTerm = () => {
+    const isCounted =
+      hasPolicyWindow && !reasoning.some(({ key }) => key === 'seasonal' || key === 'printed');
+    const date = describeDeadline(deadline);
+    if (deadline.kind === 'date' && deadline.date < today) return t('deadline.closedOn', { date });
+    if (isCounted) return describeWindow(getWindowDays(reasoning));
+    return deadline.kind === 'date' ? t('deadline.until', { date }) : date;
   };
-  const windowText = describeItemWindow();
+  const windowText = hasPolicyWindow ? `${describeCategory(category)} · ${describeTerm()}` : describeTerm();
 
   return (
     <PressableScale

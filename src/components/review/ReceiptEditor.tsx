@@ -67,6 +67,10 @@ export function ReceiptEditor({ initialDraft, scan, initialMissingValue, onSaved
     });
   };
 
+  // Items without a total are the top of a long receipt. Add photo comes next, so it goes above those items.
+  const isPartialScan = parsed !== null && parsed.totalCents === null && parsed.items.length > 0;
+  const photosEditor = <PhotosEditor form={form} onPhotoScanned={setLatestPhoto} />;
+
   return (
     <ScrollScreen
       scrollRef={scrollView}
@@ -86,9 +90,10 @@ export function ReceiptEditor({ initialDraft, scan, initialMissingValue, onSaved
       <StoreField form={form} parsed={parsed} />
       <PurchaseFields form={form} parsed={parsed} />
       <DeadlineOptions form={form} />
+      {isPartialScan && photosEditor}
       <ItemsEditor form={form} isScanned={parsed !== null} />
       <CardField form={form} />
-      <PhotosEditor form={form} onPhotoScanned={setLatestPhoto} />
+      {!isPartialScan && photosEditor}
       {state.status === 'confirming' && (
         <Dialog
           title={t('review.confirmTitle')}

@@ -1,7 +1,7 @@
 import { CameraView } from 'expo-camera';
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,7 +10,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { NavigationHeader } from '@/components/ui/NavigationHeader';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
-import { showToast } from '@/hooks/useToastStore';
+import { hideToast, showToast } from '@/hooks/useToastStore';
 
 import { CaptureControls } from './CaptureControls';
 import { FramingGuide } from './FramingGuide';
@@ -40,6 +40,9 @@ export function Viewfinder({
   const camera = useRef<CameraView>(null);
   const [isShutterReady, setIsShutterReady] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
+
+  // The previous screen's toast would cover the shutter.
+  useEffect(hideToast, []);
 
   const reportFailure = (error: unknown) => {
     errorLog.recordError('takePhoto', error);
