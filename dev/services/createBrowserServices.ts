@@ -50,6 +50,7 @@ export function createBrowserServices(switches: Switches): Services {
     clearTemporaryFiles: () => Promise.resolve(),
     // `console.warn` would cover the screen with Expo's log overlay.
     errorLog: { recordError: (operation, error) => console.info(`${operation} failed`, error), clear() {} },
+    openSystemSettings: () => window.alert("On a phone, this opens the app's page in the system settings."),
     TimePicker,
   };
   if (switches.library === 'denied') {

@@ -48,6 +48,7 @@ export function createFakeServices({ platform, ...overrides }: FakeServiceOverri
     photoPicker: new FakePhotoPicker(temporaryFiles),
     fileTransfer: new FakeFileTransfer(temporaryFiles),
     clearTemporaryFiles: async () => temporaryFiles.uris.clear(),
+    openSystemSettings() {},
     createId: () => `id-${++idCount}`,
     getDeviceLanguageCodes: () => ['en'],
     errorLog: new FakeErrorLog(),

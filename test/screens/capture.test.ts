@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
 
 import { fakeCamera } from '@test/setup/fakeCamera';
 import {
@@ -56,13 +55,13 @@ describe('Capture', () => {
   });
 
   test('a denied library is explained, with a button that opens the system settings', async () => {
-    const { photoPicker } = await openCapture();
+    const { photoPicker, openSystemSettings } = await openCapture();
     photoPicker.outcome = 'denied';
     await pressButton('Choose from library');
     await pressButton('Open settings');
 
     expect(screen.getByText('Photo access is off')).toBeOnTheScreen();
-    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+    expect(openSystemSettings).toHaveBeenCalledTimes(1);
   });
 
   test('a photo picked before the activity was destroyed opens in Review at launch', async () => {

@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
 
 import { openAppContext } from '@/lib/receipts/appContext';
 import * as queries from '@/lib/receipts/queries';
@@ -104,7 +103,7 @@ describe('list', () => {
 
     expect(screen.getByText('Reminders are off')).toBeOnTheScreen();
     expect(listRowLabels()).toEqual([expect.stringContaining('19 days left')]);
-    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+    expect(services.openSystemSettings).toHaveBeenCalledTimes(1);
   });
 });
 

@@ -29,7 +29,12 @@ export async function flushUpdates() {
 /** The fakes of the preset's platform at noon on 2025-03-01 in New York, with `drafts` saved by an earlier run. */
 export async function createServices(drafts: ReceiptDraft[] = [], overrides?: FakeServiceOverrides) {
   const platform = Platform.OS === 'android' ? 'android' : 'ios';
-  const services = createFakeServices({ platform, policyCatalog: testCatalog, ...overrides });
+  const services = createFakeServices({
+    platform,
+    policyCatalog: testCatalog,
+    openSystemSettings: jest.fn(),
+    ...overrides,
+  });
   if (drafts.length > 0) {
     const context = await openAppContext(services);
     for (const draft of drafts) await saveReceipt(context, draft);

@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import { Notice } from '@/components/ui/Notice';
 import { Pill, PillGroup } from '@/components/ui/Pill';
+import { useServices } from '@/hooks/useServices';
 import { useSettingsStore } from '@/hooks/useSettingsStore';
 import { useNotificationPermission } from '@/hooks/useStoredData';
 
 /** Shown while reminders are enabled and notification permission is denied. */
 export function RemindersOffBanner() {
   const { t } = useTranslation();
+  const { openSystemSettings } = useServices();
   const permission = useNotificationPermission();
   const areRemindersEnabled = useSettingsStore((state) => state.settings.remindersEnabled);
   if (permission !== 'denied' || !areRemindersEnabled) return null;
@@ -19,7 +20,7 @@ export function RemindersOffBanner() {
       message={t('home.remindersOffMessage')}
     >
       <PillGroup>
-        <Pill label={t('common.openSettings')} onPress={() => void Linking.openSettings()} />
+        <Pill label={t('common.openSettings')} onPress={openSystemSettings} />
       </PillGroup>
     </Notice>
   );

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { NavigationHeader } from '@/components/ui/NavigationHeader';
@@ -23,7 +22,7 @@ interface CaptureStepProps {
 /** The camera, or the explanation of a denied camera or photo library. */
 export function CaptureStep(props: CaptureStepProps) {
   const { t } = useTranslation();
-  const { photoPicker, errorLog } = useServices();
+  const { photoPicker, errorLog, openSystemSettings } = useServices();
   const camera = useCameraPermission();
   const [isLibraryDenied, setIsLibraryDenied] = useState(false);
 
@@ -60,7 +59,7 @@ export function CaptureStep(props: CaptureStepProps) {
         <Button
           label={t('common.openSettings')}
           variant={requestPermission ? 'secondary' : 'primary'}
-          onPress={() => void Linking.openSettings()}
+          onPress={openSystemSettings}
         />
         <Button label={t('scan.chooseFromLibrary')} variant="secondary" onPress={pickPhoto} />
         {camera.status === 'granted' ? (

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import { RowGroup } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
@@ -19,7 +18,7 @@ const PERMISSION_TONES = { granted: 'success', denied: 'danger', undetermined: '
 export function ReminderSettings() {
   const { t } = useTranslation();
   const { colorScheme } = useTheme();
-  const { TimePicker } = useServices();
+  const { TimePicker, openSystemSettings } = useServices();
   const { settings, changeSettings, requestNotificationPermission } = useSettings();
   const locale = getLocale(useLanguage());
   const permission = useNotificationPermission() ?? 'undetermined';
@@ -57,7 +56,7 @@ export function ReminderSettings() {
           leading={<IconTile icon="checkmark-circle-outline" />}
           trailing={<Chip label={permissionText} tone={PERMISSION_TONES[permission]} />}
           onPress={() =>
-            void (permission === 'undetermined' ? requestNotificationPermission() : Linking.openSettings())
+            void (permission === 'undetermined' ? requestNotificationPermission() : openSystemSettings())
           }
         />
       </RowGroup>

@@ -45,7 +45,7 @@ export function Row({
     <>
       {leading}
       <View style={[styles.body, { flexBasis: isCompact ? 0 : flexBasis }]}>
-        <View style={[styles.titles, { flexBasis }]}>
+        <View style={[styles.titles, subtitle !== undefined && { flexBasis }]}>
           <AppText variant="rowTitle" tone={titleTone}>
             {title}
           </AppText>

@@ -133,6 +133,8 @@ export interface Services {
   fileTransfer: FileTransfer;
   /** Deletes every temporary file: camera, picker and manipulator copies, captures, imports and exports. */
   clearTemporaryFiles(): Promise<void>;
+  /** Opens the app's page in the OS settings, where permissions are changed. */
+  openSystemSettings(): void;
   clock: Clock;
   createId(): string;
   /** ISO 639 codes, in the user's order of preference. */

@@ -21,7 +21,7 @@ export const detail = {
   deleteConfirm: 'Delete',
   deleted: 'Receipt deleted',
   shorterWindows: 'Shorter windows at this store',
-  shorterWindowsNote: 'Some products have a shorter window, listed below.',
+  shorterWindowsNote: 'Some products close sooner. See below.',
   shorterWindowsHint: 'Bought one of these? Tap it to move the deadline.',
   whichItem: 'Which item is it?',
   wholeReceipt: 'The whole receipt',

@@ -78,7 +78,7 @@ export const review: typeof english.review = {
 };
 
 export const currencies: typeof english.currencies = {
-  USD: 'Dólar estadounidense',
+  USD: 'Dólar de EE. UU.',
   CAD: 'Dólar canadiense',
   MXN: 'Peso mexicano',
   EUR: 'Euro',

@@ -1,3 +1,5 @@
+import { Linking } from 'react-native';
+
 import type { Services } from '../types';
 import { createPortableServices } from './createPortableServices';
 import { createTextRecognizer } from './createTextRecognizer';
@@ -19,6 +21,7 @@ export function createDeviceServices(): Services {
     photoStorage,
     fileTransfer,
     clearTemporaryFiles,
+    openSystemSettings: () => void Linking.openSettings(),
     errorLog,
     TimePicker,
   };
