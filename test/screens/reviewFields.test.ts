@@ -180,3 +180,16 @@ describe('items', () => {
     expect(screen.getByLabelText('Price')).toHaveDisplayValue('5');
   });
 });
+
+test('an item whose window has closed says so', async () => {
+  await openReview(buildReceiptText({ dateRows: ['01/05/2025 10:15 AM'] }));
+
+  expect(getButton(/^BATH TOWEL,.*Closed Feb 4$/)).toBeOnTheScreen();
+});
+
+test('a scan with items and no total offers Add photo above the items', async () => {
+  await openReview('STORE A\n03/01/2025 10:15 AM\nBATH TOWEL  15.00\nSOAP DISH  10.00');
+
+  const headings = screen.getAllByRole('heading', { name: /^(Photos|Items)$/ });
+  expect(headings.map(({ props }) => props.children)).toEqual(['Photos', 'Items']);
+});
