@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
-import type { AppContext } from '@/lib/receipts/appContext';
+import { type AppContext, runAndLogFailure } from '@/lib/receipts/appContext';
 import { removeOrphanFiles } from '@/lib/receipts/removeOrphans';
 import { reconcileReminders } from '@/lib/reminders/reconcileReminders';
 
@@ -36,7 +36,7 @@ export function useAppLifecycle() {
   });
 
   useEffect(() => {
-    recoverFromLastRun(context).catch((error) => context.errorLog.recordError('recoverFromLastRun', error));
+    void runAndLogFailure(context, 'recoverFromLastRun', () => recoverFromLastRun(context));
   }, [context]);
 
   useEffect(

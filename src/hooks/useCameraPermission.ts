@@ -6,7 +6,8 @@ type CameraPermission =
   | { status: 'pending' | 'granted' }
   | {
       status: 'denied';
-      /** Null once the OS no longer shows its prompt. */ requestPermission: (() => void) | null;
+      /** Null once the OS no longer shows its prompt. */
+      requestPermission: (() => void) | null;
     };
 
 /** Asks on mount, and checks again when the user returns from the system settings. */

@@ -47,11 +47,11 @@ export function useReceiptForm(
   const values = useWatch({ control, compute: (current) => current });
   const draft = convertFormValues(values);
   const policy = findPolicy(policyCatalog, draft.policyId);
-  const matchingPolicies =
+  const listMatchingPolicies = () =>
     draft.merchant === initialDraft.merchant && scannedPolicyIds.length > 1
       ? policyCatalog.policies.filter(({ id }) => scannedPolicyIds.includes(id))
       : matchPolicies(policyCatalog, draft.merchant);
-  const storeCandidates = policy ? [] : matchingPolicies;
+  const storeCandidates = policy ? [] : listMatchingPolicies();
 
   const setFields = (changes: Partial<ReceiptFormValues>) => {
     setValues(changes, { shouldDirty: true });

@@ -11,7 +11,7 @@ import { Note } from '@/components/ui/Note';
 import { useDeadlineTexts } from '@/hooks/useDeadlineTexts';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNextReminderText } from '@/hooks/useNextReminderText';
-import type { ReceiptState } from '@/lib/deadlines/receiptState';
+import { isClosedStatus, type ReceiptState } from '@/lib/deadlines/receiptState';
 import type { MissingValue } from '@/lib/deadlines/types';
 import type { Receipt } from '@/lib/receipts/types';
 
@@ -41,13 +41,12 @@ export function DeadlineCard({ receipt, state, hasEarlierWindow, onFillValue }: 
   const laterDeadlineText = useDeadlineTexts().describeLaterDeadline(state);
   const nextReminderText = useNextReminderText(receipt.id);
   const { missingStartDate, displayStatus } = state;
-  const isClosed = displayStatus === 'returned' || displayStatus === 'kept';
   const missingValue = missingStartDate ?? (displayStatus === 'unknown' ? 'policy' : null);
 
   return (
     <Card>
       <Countdown entry={{ receipt, state }}>
-        {isClosed ? (
+        {isClosedStatus(displayStatus) ? (
           <ClosedHeadline receipt={receipt} status={displayStatus} />
         ) : (
           <DeadlineHeadline state={state} variant="largeFigure" />

@@ -13,7 +13,7 @@ import { useStatusActions } from '@/hooks/useStatusActions';
 import { useToday } from '@/hooks/useToday';
 import { endsBefore } from '@/lib/deadlines/compareDeadlines';
 import { findDecidingResult } from '@/lib/deadlines/decidingResult';
-import { resolveReceiptState } from '@/lib/deadlines/receiptState';
+import { isClosedStatus, resolveReceiptState } from '@/lib/deadlines/receiptState';
 import type { MissingValue } from '@/lib/deadlines/types';
 import { listShorterWindows } from '@/lib/deadlines/windowOptions';
 import { convertToDraft } from '@/lib/drafts/createDraft';
@@ -37,7 +37,7 @@ export function DetailScreen({ receipt }: { receipt: Receipt }) {
   const policy = findPolicy(useServices().policyCatalog, receipt.policyId);
   const state = resolveReceiptState(receipt, useToday());
   const draft = convertToDraft(receipt);
-  const isClosed = state.displayStatus === 'returned' || state.displayStatus === 'kept';
+  const isClosed = isClosedStatus(state.displayStatus);
   const shorterWindows = isClosed ? [] : listShorterWindows(policy, draft);
   const { id } = receipt;
 

@@ -10,6 +10,7 @@ import { DateTile, IconTile } from '@/components/ui/Tile';
 import { useDeadlineTexts } from '@/hooks/useDeadlineTexts';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useStatusActions } from '@/hooks/useStatusActions';
+import { isClosedStatus } from '@/lib/deadlines/receiptState';
 import { getDayOfMonth } from '@/lib/formatting/monthGrid';
 import type { ReceiptEntry } from '@/lib/overview/sections';
 
@@ -49,7 +50,7 @@ export const ReceiptRow = memo(function ReceiptRow({ entry }: { entry: ReceiptEn
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormatters();
   const { markReceipt } = useStatusActions();
-  const isClosed = state.displayStatus === 'returned' || state.displayStatus === 'kept';
+  const isClosed = isClosedStatus(state.displayStatus);
   const subtitle = useSubtitle(entry, isClosed);
   const date = !isClosed && state.deadline.kind === 'date' ? state.deadline.date : null;
   const total = receipt.totalCents === null ? undefined : formatMoney(receipt.totalCents, receipt.currency);
@@ -88,7 +89,7 @@ export const ReceiptRow = memo(function ReceiptRow({ entry }: { entry: ReceiptEn
             .join(', ')}
           accessibilityActions={isClosed ? [] : actions}
           onAccessibilityAction={({ nativeEvent: { actionName } }) => {
-            if (actionName === 'returned' || actionName === 'kept') void markReceipt(receipt, actionName);
+            if (isClosedStatus(actionName)) void markReceipt(receipt, actionName);
           }}
           onPress={() => {
             if (!isSwiping) router.navigate({ pathname: '/receipts/[id]', params: { id: receipt.id } });

@@ -26,6 +26,11 @@ export interface ReceiptState {
   missingStartDate: Exclude<MissingValue, 'policy'> | null;
 }
 
+/** Whether the user has marked it returned or kept. */
+export function isClosedStatus(status: string): status is Exclude<ReturnStatus, 'open'> {
+  return status === 'returned' || status === 'kept';
+}
+
 export function getItemStatus(receiptStatus: ReturnStatus, itemStatus: ReturnStatus): ReturnStatus {
   return itemStatus === 'open' ? receiptStatus : itemStatus;
 }

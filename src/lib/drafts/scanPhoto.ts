@@ -4,8 +4,7 @@ import { buildRows } from '@/lib/parsing/rows';
 import type { OcrLine, Region } from '@/lib/parsing/types';
 import { MAX_PHOTO_EDGE_PIXELS } from '@/lib/receipts/limits';
 import type { ImageFile, Services } from '@/lib/services/types';
-
-import { withTimeout } from './withTimeout';
+import { withTimeout } from '@/lib/utilities/withTimeout';
 
 const SCAN_TIMEOUT_MS = 20_000;
 

@@ -1,5 +1,6 @@
 import { type CalendarDate, toUtcDate } from '@/lib/deadlines/calendarDate';
 import type { Language } from '@/lib/settings/types';
+import { getCached } from '@/lib/utilities/getCached';
 
 const LOCALES: Record<Language, string> = { en: 'en-US', es: 'es-US', zh: 'zh-CN' };
 
@@ -30,12 +31,6 @@ function getDateOptions(language: Language, style: DateStyle): Intl.DateTimeForm
 // Constructing an Intl formatter crosses into platform code on Hermes, and costs far more than using one.
 const dateFormats = new Map<string, Intl.DateTimeFormat>();
 const numberFormats = new Map<string, Intl.NumberFormat>();
-
-function getCached<Value>(cache: Map<string, Value>, key: string, createValue: () => Value): Value {
-  const value = cache.get(key) ?? createValue();
-  cache.set(key, value);
-  return value;
-}
 
 export function getLocale(language: Language): string {
   return LOCALES[language];

@@ -1,5 +1,6 @@
 import { foldText } from '@/lib/policies/foldText';
 import type { ReceiptSummary } from '@/lib/receipts/types';
+import { getCached } from '@/lib/utilities/getCached';
 
 import type { ReceiptEntry } from './sections';
 
@@ -9,11 +10,9 @@ const NAME_SEPARATOR = '\0';
 const searchTextCache = new WeakMap<ReceiptSummary, string>();
 
 function getSearchText(receipt: ReceiptSummary): string {
-  const text =
-    searchTextCache.get(receipt) ??
-    foldText([receipt.merchant, ...receipt.items.map(({ name }) => name)].join(NAME_SEPARATOR));
-  searchTextCache.set(receipt, text);
-  return text;
+  return getCached(searchTextCache, receipt, () =>
+    foldText([receipt.merchant, ...receipt.items.map(({ name }) => name)].join(NAME_SEPARATOR)),
+  );
 }
 
 /** The entries whose store and item names contain every word of `query`, ignoring case, accents and spacing. */

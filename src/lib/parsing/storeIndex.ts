@@ -1,6 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 
 import type { PolicyCatalog, Store } from '@/lib/policies/types';
+import { getCached } from '@/lib/utilities/getCached';
 
 import { convertToLetters, getConfusionKey } from './confusions';
 import { AMBIGUOUS_STORE_IDS, OTHER_CHAIN_NAMES } from './vocabulary/stores';
@@ -57,9 +58,7 @@ function createStoreIndex(catalog: PolicyCatalog): StoreIndex {
 }
 
 export function getStoreIndex(catalog: PolicyCatalog): StoreIndex {
-  const index = indexCache.get(catalog) ?? createStoreIndex(catalog);
-  indexCache.set(catalog, index);
-  return index;
+  return getCached(indexCache, catalog, () => createStoreIndex(catalog));
 }
 
 /** The aliases that `name` spells, allowing one confused character for every five. */

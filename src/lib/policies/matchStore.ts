@@ -1,3 +1,5 @@
+import { getCached } from '@/lib/utilities/getCached';
+
 import { foldText } from './foldText';
 import type { PolicyCatalog, ReturnPolicy, Store, UncoveredStore } from './types';
 
@@ -13,10 +15,9 @@ function normalizeStoreName(text: string): string {
 const normalizedAliasCache = new WeakMap<Store, string[]>();
 
 function getNormalizedAliases(store: Store): string[] {
-  const aliases =
-    normalizedAliasCache.get(store) ?? [store.storeName, ...store.aliases].map(normalizeStoreName);
-  normalizedAliasCache.set(store, aliases);
-  return aliases;
+  return getCached(normalizedAliasCache, store, () =>
+    [store.storeName, ...store.aliases].map(normalizeStoreName),
+  );
 }
 
 /** The whole name must match: "Apple Valley Market" and "Express Oil Change" are other stores. */

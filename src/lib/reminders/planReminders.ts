@@ -6,6 +6,7 @@ import type { ReceiptSummary } from '@/lib/receipts/types';
 import { getLocalDate, getLocalInstant } from '@/lib/services/today';
 import { resolveLanguage } from '@/lib/settings/resolveLanguage';
 import type { Language, Settings } from '@/lib/settings/types';
+import { getCached } from '@/lib/utilities/getCached';
 
 import type { PlannedReminder, Reminder } from './types';
 
@@ -61,10 +62,9 @@ function getReminderInstant(
   timeZone: string,
 ): number {
   const key = `${today} ${dayIndex} ${timeOfDay} ${timeZone}`;
-  const instant =
-    instantCache.get(key) ?? getLocalInstant(addCalendarDays(today, dayIndex), timeOfDay, timeZone);
-  instantCache.set(key, instant);
-  return instant;
+  return getCached(instantCache, key, () =>
+    getLocalInstant(addCalendarDays(today, dayIndex), timeOfDay, timeZone),
+  );
 }
 
 /** Null means skip: the reminder has fired, or its time had passed before it was ever scheduled. */

@@ -1,3 +1,5 @@
+import { getCached } from '@/lib/utilities/getCached';
+
 import { foldLetters } from '../foldText';
 import type { TermList } from './types';
 
@@ -13,11 +15,11 @@ export function splitWords(text: string): string {
 const patternCache = new Map<TermList, RegExp>();
 
 function getPattern(terms: TermList): RegExp {
-  const pattern =
-    patternCache.get(terms) ??
-    new RegExp(`\\b(?:${terms.split(',').map(splitWords).join('|')})(?:e?s)?\\b`, 'g');
-  patternCache.set(terms, pattern);
-  return pattern;
+  return getCached(
+    patternCache,
+    terms,
+    () => new RegExp(`\\b(?:${terms.split(',').map(splitWords).join('|')})(?:e?s)?\\b`, 'g'),
+  );
 }
 
 /** `words` is the result of `splitWords`. */

@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
 import type { Region } from '@/lib/parsing/types';
+import { withTimeout } from '@/lib/utilities/withTimeout';
 
 import type { ImageFile, ImageProcessor, PhotoRedactor } from '../types';
 import { RedactionCanvas, type RedactionCanvasProps } from './RedactionCanvas';
@@ -20,19 +21,18 @@ export function createPhotoRedactor(imageProcessor: ImageProcessor): PhotoRedact
 
   async function captureDataUri(image: ImageFile, regions: Region[]): Promise<string> {
     const id = nextId++;
-    let timer: ReturnType<typeof setTimeout> | undefined;
+    const capture = new Promise<string>((onCapture, onError) => {
+      useRequests.setState(({ requests }) => ({
+        requests: [...requests, { id, image, regions, onCapture, onError }],
+      }));
+    });
     try {
-      return await new Promise<string>((onCapture, onError) => {
-        timer = setTimeout(
-          () => onError(new Error(`The image was not captured within ${CAPTURE_TIMEOUT_MS} ms`)),
-          CAPTURE_TIMEOUT_MS,
-        );
-        useRequests.setState(({ requests }) => ({
-          requests: [...requests, { id, image, regions, onCapture, onError }],
-        }));
-      });
+      return await withTimeout(
+        capture,
+        CAPTURE_TIMEOUT_MS,
+        `The image was not captured within ${CAPTURE_TIMEOUT_MS} ms`,
+      );
     } finally {
-      clearTimeout(timer);
       useRequests.setState(({ requests }) => ({ requests: requests.filter((request) => request.id !== id) }));
     }
   }
